@@ -1,0 +1,14 @@
+import type { Connection, Leg, Ride } from './types';
+
+export function isRide(leg: Leg): leg is Ride {
+  return leg.mode !== 'walk';
+}
+
+export function getRides(connection: Connection): Ride[] {
+  return connection.legs.filter(isRide);
+}
+
+/** The first ride, or the walk of a connection without rides. Its time and platform stand for the connection. */
+export function getBoardingLeg(connection: Connection): Leg {
+  return connection.legs.find(isRide) ?? connection.legs[0];
+}

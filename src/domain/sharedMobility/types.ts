@@ -1,7 +1,7 @@
 import type { Position } from '../geometry/position';
 import type { IsoInstant } from '../time/duration';
 
-interface SharedOffer extends Position {
+export interface SharedOffer extends Position {
   id: string;
   providerName: string;
   /** An https link to the provider's app, when the feed has one. */
@@ -20,4 +20,12 @@ export interface SharedCar extends SharedOffer {
 export interface BikeStation extends SharedOffer {
   name: string;
   bikesAvailable: number;
+}
+
+/** The cars of one station, or one free-floating car. */
+export interface CarStation extends SharedOffer {
+  /** Empty for a free-floating car. */
+  name: string;
+  /** 0 when every car is booked. */
+  freeCarCount: number;
 }

@@ -1,11 +1,13 @@
 import type { Position } from '../geometry/position';
 import type { IsoInstant } from '../time/duration';
 import type { TransportMode } from '../timetable/modes';
-import type { Endpoint } from '../timetable/types';
+import type { Connection, Endpoint } from '../timetable/types';
 
 export const PLACE_KINDS = ['home', 'work', 'custom', 'learned'] as const;
 
 export type PlaceKind = (typeof PLACE_KINDS)[number];
+
+export type SavedPlaceKind = Exclude<PlaceKind, 'learned'>;
 
 export interface Place extends Position {
   id: string;
@@ -30,6 +32,20 @@ export interface TripEvent {
   chosenConnectionId: string | null;
   source: (typeof TRIP_EVENT_SOURCES)[number];
   createdAt: IsoInstant;
+}
+
+/** Where and when the rider last looked at Home, and what it offered. */
+export interface HomeOpening {
+  position: Position;
+  offeredDestinations: Endpoint[];
+  openedAt: IsoInstant;
+}
+
+export interface OpenedConnection {
+  connection: Connection;
+  origin: Endpoint;
+  destination: Endpoint;
+  fetchedAt: IsoInstant;
 }
 
 export const MAP_LAYERS = ['vehicles', 'stops', 'cars', 'bikes', 'boats'] as const;

@@ -1,0 +1,27 @@
+import type { Endpoint } from '../timetable/types';
+import { isAtPosition } from './proximity';
+import { PLACE_KINDS, type Place } from './types';
+
+/** Longer than every Swiss stop name, which is the label of a learned Place. */
+export const MAX_LABEL_LENGTH = 60;
+
+export function normalizeLabel(label: string): string {
+  return label.trim().slice(0, MAX_LABEL_LENGTH);
+}
+
+/** Orders home, work, custom, learned. */
+export function comparePlaceKinds(first: Place, second: Place): number {
+  return PLACE_KINDS.indexOf(first.kind) - PLACE_KINDS.indexOf(second.kind);
+}
+
+/** A stop has at most one Place. An `endpoint` without a stop matches by position. */
+export function findPlace(places: readonly Place[], endpoint: Endpoint): Place | undefined {
+  return places.find((place) =>
+    endpoint.stopId === null ? isAtPosition(place, endpoint) : place.stopId === endpoint.stopId,
+  );
+}
+
+export function createLearnedPlace(id: string, { name, stopId, lat, lon }: Endpoint, now: Date): Place {
+  const stopName = normalizeLabel(name);
+  return { id, label: stopName, kind: 'learned', stopId, stopName, lat, lon, createdAt: now.toISOString() };
+}

@@ -1,0 +1,38 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { OpenedConnection } from '../domain/profile/types';
+import { getExpectedArrival } from '../domain/timetable/delay';
+import { clearHistory } from './clearHistory';
+
+export type { OpenedConnection };
+
+const MAX_OPENED_CONNECTION_COUNT = 10;
+
+const initialState: OpenedConnection[] = [];
+
+/** The connections that the rider has opened, newest first. */
+export const openedConnectionsSlice = createSlice({
+  name: 'openedConnections',
+  initialState,
+  reducers: {
+    openConnection: {
+      prepare: ({ openedConnection, now }: { openedConnection: OpenedConnection; now: Date }) => ({
+        payload: { openedConnection, nowMs: now.getTime() },
+      }),
+      reducer(entries, { payload }: PayloadAction<{ openedConnection: OpenedConnection; nowMs: number }>) {
+        const otherEntries = entries
+          .filter(({ connection }) => connection.id !== payload.openedConnection.connection.id)
+          .filter(({ connection }) => Date.parse(getExpectedArrival(connection)) > payload.nowMs);
+        return [payload.openedConnection, ...otherEntries].slice(0, MAX_OPENED_CONNECTION_COUNT);
+      },
+    },
+    updateOpenedConnection: (entries, { payload }: PayloadAction<Pick<OpenedConnection, 'connection' | 'fetchedAt'>>) =>
+      entries.map((entry) => (entry.connection.id === payload.connection.id ? { ...entry, ...payload } : entry)),
+    dismissOpenedConnections: (entries, { payload: connectionIds }: PayloadAction<string[]>) =>
+      entries.filter(({ connection }) => !connectionIds.includes(connection.id)),
+  },
+  extraReducers: (builder) => {
+    builder.addCase(clearHistory, () => initialState);
+  },
+});
+
+export const { openConnection, updateOpenedConnection, dismissOpenedConnections } = openedConnectionsSlice.actions;

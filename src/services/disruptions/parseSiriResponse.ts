@@ -4,7 +4,7 @@ import { ServiceError } from '../http/ServiceError';
 import { isRailSituation } from './isRailSituation';
 import { parseAffects } from './parseAffects';
 import { parseNoticeText } from './parseNoticeText';
-import { findElements, findText, parseXml, type XmlElement } from './xml';
+import { createXmlParser, findElements, findText, getRawText, type XmlElement } from './xml';
 
 /** A `PtSituationElement` whose id and validity could be read. */
 export interface Situation {
@@ -16,6 +16,9 @@ export interface Situation {
 }
 
 const CLOSED_PROGRESS_VALUES = ['closing', 'closed'];
+
+const parseEnvelopeXml = createXmlParser(['PtSituationElement']);
+const parseSituationXml = createXmlParser();
 
 function parseInstant(text: string): string | null {
   const epochMs = Date.parse(text);
@@ -31,7 +34,8 @@ function parseValidityPeriods(element: XmlElement): ValidityPeriod[] {
     .sort((first, second) => Date.parse(first.from) - Date.parse(second.from));
 }
 
-function parseSituation(element: XmlElement): Situation {
+function parseSituation(situationXml: string): Situation {
+  const element = parseSituationXml(situationXml);
   return {
     id: findText(element, 'SituationNumber'),
     version: Number(findText(element, 'Version')) || 0,
@@ -40,14 +44,24 @@ function parseSituation(element: XmlElement): Situation {
   };
 }
 
-function findSituationElements(xml: string): XmlElement[] {
+function extractSituationXmls(xml: string): string[] {
   // The parser accepts a truncated document, which would read as a shorter list.
   if (!xml.trimEnd().endsWith('Siri>')) throw new ServiceError('invalidResponse', 'Response body lacks </Siri>');
-  const deliveries = findElements(parseXml(xml), 'Siri', 'ServiceDelivery', 'SituationExchangeDelivery');
+  const deliveries = findElements(parseEnvelopeXml(xml), 'Siri', 'ServiceDelivery', 'SituationExchangeDelivery');
   if (deliveries.length === 0 || deliveries.some((delivery) => findText(delivery, 'Status') === 'false')) {
     throw new ServiceError('invalidResponse', 'Response has no successful SituationExchangeDelivery');
   }
-  return deliveries.flatMap((delivery) => findElements(delivery, 'Situations', 'PtSituationElement'));
+  return deliveries.flatMap((delivery) => findElements(delivery, 'Situations', 'PtSituationElement')).map(getRawText);
+}
+
+/** Parsing a usual response in one task would block touches and animations for hundreds of milliseconds. */
+async function parseSituationsInTasks(situationXmls: string[]): Promise<Situation[]> {
+  const situations: Situation[] = [];
+  for (const situationXml of situationXmls) {
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    situations.push(parseSituation(situationXml));
+  }
+  return situations;
 }
 
 function getLatestVersions(situations: Situation[]): Situation[] {
@@ -60,8 +74,8 @@ function getLatestVersions(situations: Situation[]): Situation[] {
 }
 
 /** The open situations of all modes. Skips an invalid one, and throws when all are invalid. */
-export function parseSiriResponse(xml: string): Situation[] {
-  const situations = findSituationElements(xml).map(parseSituation);
+export async function parseSiriResponse(xml: string): Promise<Situation[]> {
+  const situations = await parseSituationsInTasks(extractSituationXmls(xml));
   const isClosed = ({ element }: Situation): boolean => CLOSED_PROGRESS_VALUES.includes(findText(element, 'Progress'));
   const validSituations = situations.filter(
     (situation) => situation.id !== '' && (situation.validityPeriods.length > 0 || isClosed(situation)),

@@ -4,37 +4,51 @@ import { ServiceError } from '../http/ServiceError';
 /** A string for an element with only text; otherwise its children and attributes by name, without prefixes. */
 export type XmlElement = string | { [name: string]: XmlElement | XmlElement[] | undefined };
 
-const parser = new XMLParser({
-  removeNSPrefix: true,
-  ignoreAttributes: false,
-  parseTagValue: false,
-  // Without this option, numeric character references such as &#233; stay encoded.
-  htmlEntities: true,
-});
+/** The content of an element named in `unparsedNames` stays raw XML, which `getRawText` returns. */
+export function createXmlParser(unparsedNames: string[] = []): (xml: string) => XmlElement {
+  const parser = new XMLParser({
+    removeNSPrefix: true,
+    ignoreAttributes: false,
+    parseTagValue: false,
+    // Without this option, numeric character references such as &#233; stay encoded.
+    htmlEntities: true,
+    // Saves building a path string for every element.
+    jPath: false,
+    stopNodes: unparsedNames.map((name) => `..${name}`),
+  });
+  return (xml) => {
+    // The entities of a DTD can expand far beyond the size limit of the response.
+    if (/<!DOCTYPE/i.test(xml)) throw new ServiceError('invalidResponse', 'XML with a DTD is refused');
+    try {
+      return parser.parse(xml);
+    } catch (cause) {
+      throw new ServiceError('invalidResponse', 'Response body is not valid XML', { cause });
+    }
+  };
+}
 
-export function parseXml(xml: string): XmlElement {
-  // The entities of a DTD can expand far beyond the size limit of the response.
-  if (/<!DOCTYPE/i.test(xml)) throw new ServiceError('invalidResponse', 'XML with a DTD is refused');
-  try {
-    return parser.parse(xml);
-  } catch (cause) {
-    throw new ServiceError('invalidResponse', 'Response body is not valid XML', { cause });
-  }
+export function getRawText(element: XmlElement): string {
+  const text = typeof element === 'string' ? element : element['#text'];
+  return typeof text === 'string' ? text : '';
+}
+
+function getChildren(parent: XmlElement, name: string): XmlElement[] {
+  const children = typeof parent === 'string' ? undefined : parent[name];
+  if (children === undefined) return [];
+  return Array.isArray(children) ? children : [children];
 }
 
 /** Every element at `path` under `parent`. Each step can occur any number of times. */
 export function findElements(parent: XmlElement, ...path: string[]): XmlElement[] {
-  return path.reduce<XmlElement[]>(
-    (elements, name) => elements.flatMap((element) => (typeof element === 'string' ? [] : (element[name] ?? []))),
-    [parent],
-  );
+  let elements = [parent];
+  for (const name of path) elements = elements.flatMap((element) => getChildren(element, name));
+  return elements;
 }
 
 /** The non-empty text of every element at `path`, with whitespace collapsed. */
 export function findTexts(parent: XmlElement, ...path: string[]): string[] {
   return findElements(parent, ...path)
-    .map((element) => (typeof element === 'string' ? element : element['#text']))
-    .map((text) => (typeof text === 'string' ? text.replace(/\s+/g, ' ').trim() : ''))
+    .map((element) => getRawText(element).replace(/\s+/g, ' ').trim())
     .filter((text) => text !== '');
 }
 

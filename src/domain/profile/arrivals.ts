@@ -15,7 +15,7 @@ export function findReachedDestination(previous: HomeOpening, current: HomeOpeni
   if (!isFollowedWithin(previous, current, MAX_ARRIVAL_DELAY_MS)) return undefined;
   if (isSameArea(previous.position, current.position)) return undefined;
   return previous.offeredDestinations
-    .filter((destination) => isSameArea(destination, current.position))
+    .filter((destination) => isSameArea(destination, current.position) && !isSameArea(destination, previous.position))
     .sort((first, second) => getDistanceMeters(first, current.position) - getDistanceMeters(second, current.position))
     .at(0);
 }

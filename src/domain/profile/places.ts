@@ -25,3 +25,9 @@ export function createLearnedPlace(id: string, { name, stopId, lat, lon }: Endpo
   const stopName = normalizeLabel(name);
   return { id, label: stopName, kind: 'learned', stopId, stopName, lat, lon, createdAt: now.toISOString() };
 }
+
+/** There is one home and one work Place. Returns the other Place that has the kind of `place`. */
+export function findReplacedPlace(places: readonly Place[], place: Pick<Place, 'id' | 'kind'>): Place | undefined {
+  if (place.kind !== 'home' && place.kind !== 'work') return undefined;
+  return places.find(({ id, kind }) => kind === place.kind && id !== place.id);
+}

@@ -24,11 +24,16 @@ function createStatusError({ status, body }: CompleteResponse): ServiceError {
   return new ServiceError(kind, `Request failed with status ${status}`, { status, responseText });
 }
 
+/** `Retry-After` holds either seconds or an HTTP date. Returns epoch milliseconds, or 0 without a valid value. */
+function parseRetryAfter(value: string | null, nowMs: number): number {
+  if (value === null) return 0;
+  return /^\d+$/.test(value) ? nowMs + Number(value) * SECOND_MS : Date.parse(value) || 0;
+}
+
 /** The end of the rate limit that a 429 announces, in epoch milliseconds; not after `nowMs` when it announces none. */
 function getRateLimitEndMs({ headers }: CompleteResponse, nowMs: number): number {
-  const retryAfterSeconds = Number(headers.get('Retry-After')) || 0;
   const resetEpochSeconds = Number(headers.get('X-Ratelimit-Reset')) || 0;
-  const announcedMs = Math.max(nowMs + retryAfterSeconds * SECOND_MS, resetEpochSeconds * SECOND_MS);
+  const announcedMs = Math.max(parseRetryAfter(headers.get('Retry-After'), nowMs), resetEpochSeconds * SECOND_MS);
   return Math.min(announcedMs, nowMs + MAX_RATE_LIMIT_MS);
 }
 
@@ -63,7 +68,8 @@ export function createHttpClient(clientOptions: HttpClientOptions): HttpClient {
       if (response.status >= 200 && response.status < 300) return response.body;
       const error = createStatusError(response);
       if (error.kind === 'rateLimited') rateLimitEndMs = getRateLimitEndMs(response, getCurrentTime().getTime());
-      if (error.kind === 'rejected' || retryIndex === retryDelaysMs.length) throw error;
+      const hasAnnouncedEnd = rateLimitEndMs > getCurrentTime().getTime();
+      if (error.kind === 'rejected' || hasAnnouncedEnd || retryIndex === retryDelaysMs.length) throw error;
       await waitForRetry(retryDelaysMs[retryIndex], options.signal);
     }
   }

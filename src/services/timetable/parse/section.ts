@@ -37,6 +37,10 @@ export const sectionSchema = z
       context.addIssue('Section has no planned departure or arrival time');
       return z.NEVER;
     }
+    if (arrival.arrivePlanned < departure.departPlanned) {
+      context.addIssue('Section arrives before it departs');
+      return z.NEVER;
+    }
     return {
       ...(journey ? createJourney(journey) : WALK),
       fromStopId: departure.stopId,

@@ -1,0 +1,25 @@
+/** In the table format of `parseLineTable`. */
+export const BERN_LINES = `
+S 1   | 15 | 00 | 13 | Fribourg/Freiburg > Düdingen > Flamatt > Niederwangen > Bern Bümpliz Süd > Bern Europaplatz > Bern > Bern Wankdorf > Ostermundigen > Gümligen > Rubigen > Münsingen > Wichtrach > Uttigen > Thun
+S 2   | 30 | 11 | 07 | Laupen BE > Neuenegg > Flamatt > Niederwangen > Bern Bümpliz Süd > Bern Europaplatz > Bern > Bern Wankdorf > Ostermundigen > Gümligen > Worb SBB > Konolfingen > Signau > Langnau i.E.
+S 3   | 15 | 09 | 01 | Biel/Bienne > Brügg BE > Lyss > Schüpfen > Münchenbuchsee > Zollikofen > Bern Wankdorf > Bern > Bern Europaplatz > Bern Weissenbühl > Wabern bei Bern > Kehrsatz > Belp
+S 4   | 30 | 06 | 20 | Langnau i.E. > Ramsei > Hasle-Rüegsau > Burgdorf > Hindelbank > Zollikofen > Bern Wankdorf > Bern > Belp > Toffen > Seftigen > Uetendorf > Thun
+S 5   | 30 | 08 | 29 | Bern > Bern Bümpliz Nord > Bern Brünnen Westside > Rosshäusern > Gümmenen > Kerzers
+S 6   | 15 | 04 | 06 | Schwarzenburg > Mittelhäusern > Niederscherli > Gasel > Köniz > Liebefeld > Bern Europaplatz > Bern
+S 7   | 15 | 00 | 05 | Bern > Worblaufen > Papiermühle > Ittigen bei Bern > Bolligen > Stettlen > Boll-Utzigen > Worb Dorf
+S 8   | 15 | 07 | 03 | Jegenstorf > Urtenen > Moosseedorf > Zollikofen > Worblaufen > Bern
+S 9   | 15 | 12 | 10 | Unterzollikofen > Worblaufen > Bern Tiefenau > Bern Felsenau > Bern
+T 3   | 10 | 02 | 05 | Bern, Weissenbühl (Tram) > Bern, Beaumont > Bern, Eigerplatz > Bern, Hasler > Bern, Kocherpark > Bern, Hirschengraben > Bern, Bahnhof
+T 6   | 10 | 04 | 01 | Bern, Fischermätteli > Bern, Pestalozzi > Bern, Brunnhof > Bern, Kaufmännischer Verband > Bern, Kocherpark > Bern, Hirschengraben > Bern, Bahnhof > Bern, Bärenplatz > Bern, Zytglogge > Bern, Helvetiaplatz > Bern, Luisenstrasse > Bern, Thunplatz > Bern, Brunnadernstrasse > Bern, Egghölzli > Muri bei Bern > Gümligen, Bahnhof (Tram) > Rüfenacht > Worb Dorf
+T 7   |  6 | 01 | 03 | Bern, Bümpliz > Bern, Bümpliz Post > Bern, Bümpliz Unterführung > Bern Europaplatz, Bahnhof > Bern, Steigerhubel > Bern, Loryplatz > Bern, Kaufmännischer Verband > Bern, Kocherpark > Bern, Hirschengraben > Bern, Bahnhof > Bern, Bärenplatz > Bern, Zytglogge > Bern, Helvetiaplatz > Bern, Thunplatz > Bern, Brunnadernstrasse > Bern, Burgernziel > Bern, Ostring
+T 8   |  6 | 00 | 04 | Bern Brünnen Westside, Bahnhof > Bern, Gäbelbach > Bern, Tscharnergut > Bern, Bethlehem Säge > Bern, Bümpliz Unterführung > Bern Europaplatz, Bahnhof > Bern, Steigerhubel > Bern, Loryplatz > Bern, Kocherpark > Bern, Hirschengraben > Bern, Bahnhof > Bern, Bärenplatz > Bern, Zytglogge > Bern, Helvetiaplatz > Bern, Brunnadernstrasse > Bern, Egghölzli > Bern, Saali
+T 9   |  6 | 02 | 05 | Wabern, Tram-Endstation > Wabern, Gurtenbahn > Bern, Sandrain > Bern, Schönegg > Bern, Wander > Bern, Sulgenau > Bern, Monbijou > Bern, Hirschengraben > Bern, Bahnhof > Bern, Bärenplatz > Bern, Zytglogge > Bern, Kursaal > Bern, Viktoriaplatz > Bern, Breitenrain > Bern, Guisanplatz Expo > Bern, Wankdorf Center > Bern Wankdorf, Bahnhof
+B 10  | 10 | 03 | 06 | Schliern, Bus-Endstation > Köniz, Schloss > Köniz, Zentrum > Köniz, Brühlplatz > Liebefeld, Liebefeld Park > Liebefeld, Hessstrasse > Bern, Dübystrasse > Bern, Eigerplatz > Bern, Monbijou > Bern, Hirschengraben > Bern, Bahnhof > Bern, Bundesplatz > Bern, Zytglogge > Bern, Viktoriaplatz > Bern, Schönburg > Bern, Rosengarten > Bern, Galgenfeld > Ostermundigen, Bahnhof > Ostermundigen, Rüti
+B 11  |  6 | 01 | 04 | Bern, Neufeld P+R > Bern, Brückfeld > Bern, Bierhübeli > Bern, Henkerbrünnli > Bern, Bollwerk > Bern, Bahnhof
+B 12  |  6 | 03 | 00 | Bern, Holligen > Bern, Inselspital > Bern, Inselplatz > Bern, Hirschengraben > Bern, Bahnhof > Bern, Bärenplatz > Bern, Zytglogge > Bern, Rathaus > Bern, Nydegg > Bern, Bärenpark > Bern, Liebegg > Bern, Schosshalde > Bern, Zentrum Paul Klee
+B 17  | 10 | 07 | 02 | Köniz, Weiermatt > Liebefeld, Neuhausplatz > Liebefeld, Thomasweg > Bern, Hardegg Vidmar > Bern, Fischermätteli > Bern, Loryplatz > Bern, Brunnhof > Bern, Hasler > Bern, Kocherpark > Bern, Hirschengraben > Bern, Bahnhof
+B 19  | 10 | 05 | 08 | Spiegel, Blinzern > Spiegel, Spiegel > Liebefeld, Steinhölzli > Bern, Wander > Bern, Sulgenau > Bern, Monbijou > Bern, Hirschengraben > Bern, Bahnhof > Bern, Bundesplatz > Bern, Zytglogge > Bern, Aegertenstrasse > Bern, Tillierstrasse > Bern, Tierpark > Bern, Brunnadernstrasse > Bern, Elfenau
+B 20  |  5 | 02 | 04 | Bern Wankdorf, Bahnhof > Bern, Wyler > Bern, Markuskirche > Bern, Wyleregg > Bern, Lorraine > Bern, Gewerbeschule > Bern, Bollwerk > Bern, Bahnhof > Bern, Schanzenstrasse > Bern, Universität > Bern, Mittelstrasse > Bern, Unitobler > Bern, Länggasse
+B 21  | 15 | 06 | 11 | Bremgarten BE, Stuckishaus > Bremgarten BE, Zentrum > Bern, Felsenaustrasse > Bern, Rossfeld > Bern, Innere Enge > Bern, Bierhübeli > Bern, Henkerbrünnli > Bern, Bollwerk > Bern, Bahnhof
+B 162 | 15 | 10 | 02 | Münsingen, Bahnhof > Münsingen, Dorfplatz > Münsingen, Bärenmatte > Münsingen, Juraweg > Münsingen, Schützenhaus > Münsingen, Sonnhalde
+`;

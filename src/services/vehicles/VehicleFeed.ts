@@ -10,7 +10,7 @@ export interface VehicleReport {
   vehicles: VehiclePosition[];
   /** The instant that the positions were computed for. */
   computedAt: IsoInstant;
-  /** When the realtime data in use was received; null when every position is planned. */
+  /** When the realtime data in use was created, or else received; null when every position is planned. */
   realtimeUpdatedAt: IsoInstant | null;
   /** The release date of the snapshot's timetable as `YYYY-MM-DD`; null without a valid snapshot. */
   snapshotDate: string | null;

@@ -1,0 +1,42 @@
+import { TRANSPORT_MODES, type TransportMode } from '../../src/domain/timetable/modes';
+import type { RouteInput } from '../snapshot/types';
+import type { Archive } from './openArchive';
+import { addUniqueId } from './parseValues';
+import { readTable } from './readTable';
+
+const ROUTES_TABLE = {
+  fileName: 'routes.txt',
+  columns: ['route_id', 'route_type'],
+  optionalColumns: ['route_short_name', 'route_long_name'],
+};
+
+/** The basic route types of GTFS, and the first type of each hundred of the extended ones. */
+const ROUTE_TYPES: Record<TransportMode, number[]> = {
+  train: [2, 100, 300],
+  tram: [0, 1, 5, 12, 400, 500, 600, 900],
+  bus: [3, 11, 200, 700, 800, 1500],
+  boat: [4, 1000, 1200],
+  cableway: [6, 7, 1300, 1400],
+};
+
+export interface RouteTable {
+  routes: RouteInput[];
+  indexById: Map<string, number>;
+}
+
+function getMode(routeType: string): TransportMode {
+  const typeNumber = Number.parseInt(routeType, 10);
+  const baseType = typeNumber < 100 ? typeNumber : typeNumber - (typeNumber % 100);
+  const mode = TRANSPORT_MODES.find((candidate) => ROUTE_TYPES[candidate].includes(baseType));
+  if (!mode) throw new Error(`route_type "${routeType}" has no transport mode`);
+  return mode;
+}
+
+export async function readRoutes(archive: Archive): Promise<RouteTable> {
+  const table: RouteTable = { routes: [], indexById: new Map() };
+  await readTable(archive, ROUTES_TABLE, ([id, routeType, shortName, longName]) => {
+    addUniqueId(table.indexById, 'route_id', id);
+    table.routes.push({ id, line: shortName || longName, mode: getMode(routeType) });
+  });
+  return table;
+}

@@ -1,0 +1,91 @@
+import { SECONDS_PER_MINUTE } from '../../src/services/vehicles/gtfsValues';
+import type { TripInput } from '../snapshot/types';
+import type { Archive } from './openArchive';
+import { requireIndex, requireNumber, requireTime } from './parseValues';
+import { readTable, RowError } from './readTable';
+import type { TripColumns } from './readTrips';
+
+const STOP_TIMES_TABLE = {
+  fileName: 'stop_times.txt',
+  columns: ['trip_id', 'arrival_time', 'departure_time', 'stop_id', 'stop_sequence'],
+};
+
+interface StopTime {
+  sequence: number;
+  stopIndex: number;
+  arrivalMinute: number;
+  departureMinute: number;
+}
+
+interface TripGroup {
+  tripId: string;
+  tripIndex: number;
+  firstRowNumber: number;
+  stopTimes: StopTime[];
+}
+
+function parseMinute(column: string, value: string): number {
+  return Math.floor(requireTime(column, value) / SECONDS_PER_MINUTE);
+}
+
+function createTrip(trips: TripColumns, { tripIndex, stopTimes }: TripGroup): TripInput {
+  stopTimes.sort((a, b) => a.sequence - b.sequence);
+  const startMinute = stopTimes[0].departureMinute;
+  const segmentMinutes: number[] = [];
+  // A time before its predecessor is raised to it, so that one flawed trip does not fail the national build.
+  let minute = startMinute;
+  for (let index = 1; index < stopTimes.length; index++) {
+    const departureMinute = Math.max(minute, stopTimes[index - 1].departureMinute);
+    minute = Math.max(departureMinute, stopTimes[index].arrivalMinute);
+    segmentMinutes.push(departureMinute - startMinute, minute - startMinute);
+  }
+  return {
+    routeIndex: trips.routeIndices[tripIndex],
+    calendarIndex: trips.calendarIndices[tripIndex],
+    headsign: trips.headsigns[tripIndex],
+    stopIndices: stopTimes.map(({ stopIndex }) => stopIndex),
+    segmentMinutes,
+    startMinutes: trips.startMinutesByIndex.get(tripIndex) ?? [startMinute],
+  };
+}
+
+/** Calls `onTrip` for each trip with at least two stops. Holds one trip at a time, so rows must be grouped by trip. */
+export async function readStopTimes(
+  archive: Archive,
+  trips: TripColumns,
+  stopIndexById: Map<string, number>,
+  onTrip: (trip: TripInput) => void,
+): Promise<void> {
+  const seenTripFlags = new Uint8Array(trips.indexById.size);
+  let group: TripGroup | undefined;
+
+  function endGroup(): void {
+    if (!group || group.stopTimes.length < 2) return;
+    try {
+      onTrip(createTrip(trips, group));
+    } catch (cause) {
+      throw new RowError(STOP_TIMES_TABLE.fileName, group.firstRowNumber, cause);
+    }
+  }
+
+  function startGroup(tripId: string, firstRowNumber: number): TripGroup {
+    const tripIndex = requireIndex(trips.indexById, 'trip_id', tripId);
+    if (seenTripFlags[tripIndex]) throw new Error(`the rows of trip_id "${tripId}" are not grouped; sort by trip_id`);
+    seenTripFlags[tripIndex] = 1;
+    return { tripId, tripIndex, firstRowNumber, stopTimes: [] };
+  }
+
+  await readTable(archive, STOP_TIMES_TABLE, ([tripId, arrivalTime, departureTime, stopId, sequence], rowNumber) => {
+    if (group?.tripId !== tripId) {
+      endGroup();
+      group = startGroup(tripId, rowNumber);
+    }
+    group.stopTimes.push({
+      sequence: requireNumber('stop_sequence', sequence, 0, Number.MAX_SAFE_INTEGER),
+      stopIndex: requireIndex(stopIndexById, 'stop_id', stopId),
+      arrivalMinute: parseMinute('arrival_time', arrivalTime || departureTime),
+      departureMinute: parseMinute('departure_time', departureTime || arrivalTime),
+    });
+  });
+  endGroup();
+}

@@ -1,0 +1,35 @@
+import { getStationId } from '../../src/domain/timetable/getStationId';
+import type { StopInput } from '../snapshot/types';
+import type { Archive } from './openArchive';
+import { addUniqueId, copyString, requireNumber } from './parseValues';
+import { readTable } from './readTable';
+
+const STOPS_TABLE = {
+  fileName: 'stops.txt',
+  columns: ['stop_id', 'stop_name', 'stop_lat', 'stop_lon'],
+  optionalColumns: ['location_type', 'parent_station', 'didok'],
+};
+
+/** Entrances, generic nodes and boarding areas: no trip stops there, and they can lack coordinates. */
+const IGNORED_LOCATION_TYPES = ['2', '3', '4'];
+
+export interface StopTable {
+  stops: StopInput[];
+  indexById: Map<string, number>;
+}
+
+export async function readStops(archive: Archive): Promise<StopTable> {
+  const table: StopTable = { stops: [], indexById: new Map() };
+  await readTable(archive, STOPS_TABLE, ([id, name, lat, lon, locationType, parentStation, didok]) => {
+    if (IGNORED_LOCATION_TYPES.includes(locationType)) return;
+    if (name.includes('\uFFFD')) throw new Error(`stop_name "${name}" is not valid UTF-8`);
+    addUniqueId(table.indexById, 'stop_id', id);
+    table.stops.push({
+      stationId: copyString(didok || getStationId(parentStation || id)),
+      name: copyString(name),
+      lat: requireNumber('stop_lat', lat, -90, 90),
+      lon: requireNumber('stop_lon', lon, -180, 180),
+    });
+  });
+  return table;
+}

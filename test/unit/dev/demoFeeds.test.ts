@@ -1,5 +1,6 @@
 import { getCommuterPosition } from '../../../dev/scenarios/commuter';
-import type { VehicleReport } from '../../../src/services/vehicles/VehicleFeed';
+import type { VehiclePosition } from '../../../src/domain/vehicles/types';
+import type { VehicleFeed } from '../../../src/services/vehicles/VehicleFeed';
 import { createDemoServices } from './demoServices';
 
 const NOW = '2027-01-13T16:50:00Z';
@@ -26,24 +27,31 @@ test("has four current rail notices in the rider's language", async () => {
   expect(disruptions?.[0]).toMatchObject({ title: 'Trafic restreint Liebefeld – Köniz', lines: ['S6'] });
 });
 
-async function getReport(boundingBox: typeof SWITZERLAND, source: VehicleReport['source']): Promise<VehicleReport> {
-  const { vehicleFeed } = createDemoServices(NOW);
-  for (;;) {
-    const report = await vehicleFeed.getPositions(boundingBox);
-    if (report.error !== null) throw report.error;
-    if (report.source === source) return report;
-    await new Promise((resolve) => setTimeout(resolve, 10));
-  }
-}
-
 test('has thousands of vehicles across the country', async () => {
-  const { vehicles } = await getReport(SWITZERLAND, 'snapshot');
+  const { vehicles } = await createDemoServices(NOW).vehicleFeed.getPositions(SWITZERLAND);
 
   expect(vehicles.length).toBeGreaterThan(2500);
 });
 
+async function getLiveVehicles(vehicleFeed: VehicleFeed): Promise<VehiclePosition[]> {
+  for (;;) {
+    const nextUpdate = new Promise<void>((resolve) => vehicleFeed.subscribe(resolve));
+    const { source, vehicles, error } = await vehicleFeed.getPositions(CENTRAL_BERN);
+    if (error !== null) throw error;
+    if (source === 'live') return vehicles;
+    await nextUpdate;
+  }
+}
+
 test('has live trains, trams and buses in central Bern', async () => {
-  const { vehicles } = await getReport(CENTRAL_BERN, 'live');
+  const vehicles = await getLiveVehicles(createDemoServices(NOW).vehicleFeed);
 
   expect(vehicles.map(({ mode }) => mode)).toEqual(expect.arrayContaining(['train', 'tram', 'bus']));
+});
+
+test('has a route for a live vehicle', async () => {
+  const { vehicleFeed } = createDemoServices(NOW);
+  const [{ tripId }] = await getLiveVehicles(vehicleFeed);
+
+  expect(await vehicleFeed.getRoute(tripId)).not.toBeNull();
 });

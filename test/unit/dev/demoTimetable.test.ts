@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { getLineStop } from '../../../dev/network/lineStops';
 import { getRides } from '../../../src/domain/timetable/rides';
+import { getConnectionProblem } from '../../../src/domain/timetable/transfers';
 import type { Connection } from '../../../src/domain/timetable/types';
 import type { ConnectionRequest } from '../../../src/services/timetable/TimetableApi';
 import { createDemoServices, network } from './demoServices';
@@ -68,6 +69,12 @@ test('reaches the gym by train with a transfer', async () => {
   expect(listLines(connection)).toEqual(['S1', '162']);
 });
 
+test('has a transfer at risk and a missed one on the way to the gym', async () => {
+  const connections = await timetableApi.getConnections(buildRequest('Bern', 'Münsingen, Sonnhalde'));
+
+  expect(connections.map(getConnectionProblem)).toEqual([null, 'transferAtRisk', 'transferMissed', null]);
+});
+
 test('searches stops without regard to case and accents', async () => {
   const [stop] = await timetableApi.searchStops('zurich h');
 
@@ -88,7 +95,7 @@ test('changes the platform shortly before the departure', async () => {
 
   const refreshed = await createDemoServices('2027-01-13T16:52:00Z').timetableApi.refreshConnection(connection);
 
-  expect([connection.legs[0].platform, refreshed.legs[0].platform]).toEqual(['PLANNED', '13']);
+  expect([connection.legs[0].platform, refreshed.legs[0].platform]).toEqual(['1', '13']);
 });
 
 test('gives a departure and its trip the same time', async () => {

@@ -12,7 +12,6 @@ import { createProjection } from '../../src/domain/geometry/mercator';
 import type { MapProps } from '../../src/platform/map/MapProps';
 import { useMarkerHandles } from '../../src/platform/map/useMarkerHandles';
 import { BaseMap } from './BaseMap';
-import { createViewport } from './cameraMath';
 import { createCameraStore, type CameraState } from './createCameraStore';
 import { createDragGesture, createTapGesture, createWheelProps } from './createMapGestures';
 import { FakeMarker } from './FakeMarker';
@@ -21,7 +20,7 @@ import { FakeMarker } from './FakeMarker';
 export function FakeMap({ ref, initialCamera, padding, markers, polylines, ...callbacks }: MapProps): ReactElement {
   // The window's size stands in for the view's until the first layout.
   const { width, height } = useWindowDimensions();
-  const [camera] = useState(() => createCameraStore(createViewport(initialCamera, padding, { width, height })));
+  const [camera] = useState(() => createCameraStore(initialCamera, padding, { width, height }));
   const { createMarkerRef, moveMarker } = useMarkerHandles();
   const cameraState = useSyncExternalStore(camera.subscribe, camera.getState);
   const projection = createProjection(cameraState.viewport);
@@ -33,19 +32,17 @@ export function FakeMap({ ref, initialCamera, padding, markers, polylines, ...ca
   const reportTilesLoaded = useEffectEvent(() => callbacks.onTilesLoaded());
   useEffect(() => reportCamera(cameraState), [cameraState]);
   useEffect(() => reportTilesLoaded(), []);
+  useEffect(
+    () => camera.setPadding({ top: padding.top, bottom: padding.bottom }),
+    [camera, padding.top, padding.bottom],
+  );
   useEffect(() => camera.cancelMotion, [camera]);
 
-  useImperativeHandle(ref, () => ({
-    moveCamera: (target, durationMs) => {
-      camera.animateViewport(({ size }) => createViewport(target, padding, size), durationMs);
-    },
-    moveMarker,
-  }));
+  useImperativeHandle(ref, () => ({ moveCamera: camera.moveCamera, moveMarker }));
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A browser reports a hidden tab as an empty view.
-    if (layout.height === 0) return;
-    camera.animateViewport((viewport) => ({ ...viewport, size: { width: layout.width, height: layout.height } }), 0);
+    if (layout.height > 0) camera.setSize({ width: layout.width, height: layout.height });
   }
 
   function handleMarkerPress(id: string): void {

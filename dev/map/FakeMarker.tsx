@@ -21,7 +21,7 @@ export function FakeMarker({ ref, marker, projection, onPress }: FakeMarkerProps
   const transform = [{ translateX: x - marker.size.width / 2 }, { translateY: y - marker.size.height / 2 }];
   return (
     <Pressable
-      accessibilityRole="button"
+      role="button"
       accessibilityLabel={marker.accessibilityLabel}
       onPress={onPress}
       style={[styles.marker, marker.size, { zIndex: marker.zIndex, transform }]}

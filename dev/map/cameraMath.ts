@@ -32,11 +32,16 @@ export function createViewport({ center, zoom }: Camera, padding: MapPadding, si
   return panViewport({ center, zoom: clampZoom(zoom), size }, { x: 0, y: (padding.top - padding.bottom) / 2 });
 }
 
-export function interpolateViewport(from: Viewport, to: Viewport, fraction: number): Viewport {
+/** The inverse of `createViewport`. */
+export function getCamera(viewport: Viewport, padding: MapPadding): Camera {
+  const { center, zoom } = panViewport(viewport, { x: 0, y: (padding.bottom - padding.top) / 2 });
+  return { center, zoom };
+}
+
+export function interpolateCamera(from: Camera, to: Camera, fraction: number): Camera {
   const interpolate = (start: number, end: number): number => start + (end - start) * fraction;
   return {
     center: { lat: interpolate(from.center.lat, to.center.lat), lon: interpolate(from.center.lon, to.center.lon) },
     zoom: interpolate(from.zoom, to.zoom),
-    size: to.size,
   };
 }

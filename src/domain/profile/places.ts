@@ -31,3 +31,13 @@ export function findReplacedPlace(places: readonly Place[], place: Pick<Place, '
   if (place.kind !== 'home' && place.kind !== 'work') return undefined;
   return places.find(({ id, kind }) => kind === place.kind && id !== place.id);
 }
+
+/** Why `place.label` cannot be saved, or null. Learned Places and the Place being replaced do not reserve a label. */
+export function getLabelError(places: readonly Place[], place: Place): 'empty' | 'duplicate' | null {
+  if (place.label === '') return 'empty';
+  const replacedPlace = findReplacedPlace(places, place);
+  const isDuplicate = places
+    .filter((other) => other.id !== place.id && other !== replacedPlace && other.kind !== 'learned')
+    .some((other) => other.label.toLowerCase() === place.label.toLowerCase());
+  return isDuplicate ? 'duplicate' : null;
+}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DEFAULT_SETTINGS } from '../../domain/profile/defaultSettings';
+import { DEFAULT_SETTINGS, LAND_MODES } from '../../domain/profile/defaultSettings';
 import { normalizeLabel } from '../../domain/profile/places';
 import { compareCreationTimes, MAX_TRIP_EVENT_COUNT } from '../../domain/profile/tripEvents';
 import {
@@ -15,7 +15,6 @@ import {
 import { MINUTES_PER_DAY } from '../../domain/time/duration';
 import { connectionSchema } from '../../domain/timetable/connectionSchema';
 import { endpointSchema } from '../../domain/timetable/endpoint';
-import { TRANSPORT_MODES } from '../../domain/timetable/modes';
 
 const latitudeSchema = z.number().min(-90).max(90);
 const longitudeSchema = z.number().min(-180).max(180);
@@ -47,7 +46,7 @@ const tripEventSchema: z.ZodType<TripEvent> = z.object({
 /** A missing or invalid field takes its default, so adding a setting needs no new format version. */
 const settingsSchema: z.ZodType<Settings> = z.object({
   learningEnabled: z.boolean().catch(DEFAULT_SETTINGS.learningEnabled),
-  defaultModes: z.array(z.enum(TRANSPORT_MODES)).catch(DEFAULT_SETTINGS.defaultModes),
+  defaultModes: z.array(z.enum(LAND_MODES)).min(1).catch(DEFAULT_SETTINGS.defaultModes),
   boatsIncluded: z.boolean().catch(DEFAULT_SETTINGS.boatsIncluded),
   lastOrigin: endpointSchema.nullable().catch(DEFAULT_SETTINGS.lastOrigin),
   visibleMapLayers: z.array(z.enum(MAP_LAYERS)).catch(DEFAULT_SETTINGS.visibleMapLayers),

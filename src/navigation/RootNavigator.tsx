@@ -1,0 +1,61 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+import { StopDeparturesScreen } from '../screens/departures/StopDeparturesScreen';
+import { AddPlaceScreen } from '../screens/places/AddPlaceScreen';
+import { EditPlaceScreen } from '../screens/places/EditPlaceScreen';
+import { NamePlaceScreen } from '../screens/places/NamePlaceScreen';
+import { SavePlaceScreen } from '../screens/places/SavePlaceScreen';
+import { ClearHistoryScreen } from '../screens/settings/ClearHistoryScreen';
+import { DataSourcesScreen } from '../screens/settings/DataSourcesScreen';
+import { DefaultModesScreen } from '../screens/settings/DefaultModesScreen';
+import { HistoryScreen } from '../screens/settings/HistoryScreen';
+import { NoticeScreen } from '../screens/traffic/NoticeScreen';
+import { TripScreen } from '../screens/trip/TripScreen';
+import { RADIUS } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+import type { StackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+const FORM_SHEET_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'formSheet',
+  sheetAllowedDetents: 'fitToContents',
+  sheetCornerRadius: RADIUS.hero,
+};
+
+function useNavigationTheme(): Theme {
+  const { colors, isDark } = useTheme();
+  return useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    const { background, text, divider } = colors;
+    return {
+      ...baseTheme,
+      colors: { ...baseTheme.colors, primary: text, background, card: background, text, border: divider },
+    };
+  }, [colors, isDark]);
+}
+
+export function RootNavigator({ onReady }: { onReady(): void }): ReactElement {
+  return (
+    <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }} onReady={onReady}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="StopDepartures" component={StopDeparturesScreen} />
+        <Stack.Screen name="Trip" component={TripScreen} />
+        <Stack.Screen name="Notice" component={NoticeScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="DataSources" component={DataSourcesScreen} />
+        <Stack.Screen name="AddPlace" component={AddPlaceScreen} />
+        <Stack.Screen name="NamePlace" component={NamePlaceScreen} />
+        <Stack.Screen name="EditPlace" component={EditPlaceScreen} />
+        <Stack.Group screenOptions={FORM_SHEET_OPTIONS}>
+          <Stack.Screen name="SavePlace" component={SavePlaceScreen} />
+          <Stack.Screen name="DefaultModes" component={DefaultModesScreen} />
+          <Stack.Screen name="ClearHistory" component={ClearHistoryScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -17,5 +17,6 @@ export interface Disruption {
   validFrom: IsoInstant;
   /** The end of the last validity period. */
   validTo: IsoInstant | null;
+  /** Ordered by start, and never empty. */
   validityPeriods: ValidityPeriod[];
 }

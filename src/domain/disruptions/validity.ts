@@ -5,9 +5,10 @@ export function overlapsInterval({ from, to }: ValidityPeriod, startMs: number, 
   return Date.parse(from) <= endMs && (to === null || Date.parse(to) > startMs);
 }
 
-/** The periods that have not ended at `now`, in their original order. */
-export function getRemainingPeriods({ validityPeriods }: Disruption, now: Date): ValidityPeriod[] {
-  return validityPeriods.filter((period) => overlapsInterval(period, now.getTime(), Infinity));
+/** The current and coming periods; the last period when all have ended. */
+export function getDisplayedPeriods({ validityPeriods }: Disruption, now: Date): ValidityPeriod[] {
+  const remainingPeriods = validityPeriods.filter((period) => overlapsInterval(period, now.getTime(), Infinity));
+  return remainingPeriods.length > 0 ? remainingPeriods : validityPeriods.slice(-1);
 }
 
 /** Tests each period separately: a night closure is not valid during the day between two nights. */

@@ -24,8 +24,8 @@ export function groupCarsByStation(cars: readonly SharedCar[]): CarStation[] {
   return [...stationsByName.values()].flat();
 }
 
-/** Completes a partial result with the previous cars of every station that it lacks. */
-export function mergePartialCars(partialCars: readonly SharedCar[], previousCars: readonly SharedCar[]): SharedCar[] {
-  const refreshedStationIds = new Set(partialCars.map(getStationId));
-  return [...partialCars, ...previousCars.filter((car) => !refreshedStationIds.has(getStationId(car)))];
+/** Completes a partial result with every previous station that it lacks. */
+export function mergePartialStations(partial: readonly CarStation[], previous: readonly CarStation[]): CarStation[] {
+  const refreshedIds = new Set(partial.map((station) => station.id));
+  return [...partial, ...previous.filter((station) => !refreshedIds.has(station.id))];
 }

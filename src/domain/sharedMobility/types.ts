@@ -29,3 +29,5 @@ export interface CarStation extends SharedOffer {
   /** 0 when every car is booked. */
   freeCarCount: number;
 }
+
+export type SharingStation = CarStation | BikeStation;

@@ -19,9 +19,12 @@ export function createThrottledLoader<Result>(
     const nowMs = getCurrentTime().getTime();
     // A start in the future means that the device clock was set back.
     if (latest !== null && nowMs >= latest.startMs && nowMs < latest.expiryMs) return latest.result;
-    const previousStartMs = Math.min(latest?.startMs ?? -Infinity, nowMs);
+    const previous = latest;
+    const previousStartMs = Math.min(previous?.startMs ?? -Infinity, nowMs);
     const request = { result: load(), startMs: nowMs, expiryMs: nowMs + DISRUPTION_REFRESH_INTERVAL_MS };
     request.result.catch((error: unknown) => {
+      // Attempts without a network use no quota, and must not delay the request that follows a reconnect.
+      if (hasErrorKind(error, 'offline')) latest = previous;
       request.expiryMs = (hasErrorKind(error, 'rateLimited') ? nowMs : previousStartMs) + QUOTA_WINDOW_MS;
     });
     latest = request;

@@ -119,6 +119,19 @@ describe('request limit', () => {
     expect(await countRequests(['07:01:00', '07:01:09'])).toBe(3);
   });
 
+  test('does not count attempts without a network', async () => {
+    const networkError = new TypeError('Network request failed');
+    const flakyFetch = jest.fn(fetch).mockRejectedValueOnce(networkError).mockRejectedValueOnce(networkError);
+    feed = createDisruptionFeed({
+      url: server.origin,
+      token: 'test-token',
+      fetch: flakyFetch,
+      getCurrentTime: () => now,
+    });
+
+    expect(await countRequests(['07:00:00', '07:00:05', '07:00:10'])).toBe(1);
+  });
+
   test('waits a minute after a 429 that names no end', async () => {
     respondWith(429);
 

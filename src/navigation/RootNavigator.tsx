@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { StopDeparturesScreen } from '../screens/departures/StopDeparturesScreen';
+import { RouteMapScreen } from '../screens/map/RouteMapScreen';
 import { AddPlaceScreen } from '../screens/places/AddPlaceScreen';
 import { EditPlaceScreen } from '../screens/places/EditPlaceScreen';
 import { NamePlaceScreen } from '../screens/places/NamePlaceScreen';
@@ -44,6 +45,7 @@ export function RootNavigator({ onReady }: { onReady(): void }): ReactElement {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="StopDepartures" component={StopDeparturesScreen} />
         <Stack.Screen name="Trip" component={TripScreen} />
+        <Stack.Screen name="RouteMap" component={RouteMapScreen} />
         <Stack.Screen name="Notice" component={NoticeScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="DataSources" component={DataSourcesScreen} />

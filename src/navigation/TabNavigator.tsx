@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { MapScreen } from '../screens/map/MapScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TrafficScreen } from '../screens/traffic/TrafficScreen';
 import { TYPOGRAPHY } from '../theme/typography';
@@ -38,6 +39,7 @@ export function TabNavigator(): ReactElement {
       })}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Map" component={MapScreen} />
       <Tabs.Screen name="Traffic" component={TrafficScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>

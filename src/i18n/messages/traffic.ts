@@ -6,7 +6,7 @@ export const trafficMessages = defineMessages({
     onRoutes: 'On your routes',
     elsewhere: 'Elsewhere',
     allClear: 'No disruptions',
-    allClearDetail: 'The railways report no unplanned disruptions right now.',
+    allClearDetail: 'The railways report no unplanned disruptions.',
     unavailable: 'Traffic notices are unavailable in this build',
     unavailableDetail: 'Delays still show on your connections.',
     searchConnection: 'Search a connection',

@@ -13,6 +13,9 @@ import { DefaultModesScreen } from '../screens/settings/DefaultModesScreen';
 import { HistoryScreen } from '../screens/settings/HistoryScreen';
 import { NoticeScreen } from '../screens/traffic/NoticeScreen';
 import { TripScreen } from '../screens/trip/TripScreen';
+import { ConnectionDetailScreen } from '../screens/connection/ConnectionDetailScreen';
+import { OriginPickerScreen } from '../screens/home/OriginPickerScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { RADIUS } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import type { StackParamList } from './routes';
@@ -43,6 +46,9 @@ export function RootNavigator({ onReady }: { onReady(): void }): ReactElement {
     <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }} onReady={onReady}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen name="OriginPicker" component={OriginPickerScreen} />
+        <Stack.Screen name="ConnectionDetail" component={ConnectionDetailScreen} />
         <Stack.Screen name="StopDepartures" component={StopDeparturesScreen} />
         <Stack.Screen name="Trip" component={TripScreen} />
         <Stack.Screen name="RouteMap" component={RouteMapScreen} />

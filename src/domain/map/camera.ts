@@ -32,7 +32,7 @@ export function getInitialCamera(position: Position | null): Camera {
 }
 
 /** The centre of the area that no control covers. */
-export function getFocusPoint({ width, height }: Size, padding: VerticalPadding): Point {
+function getFocusPoint({ width, height }: Size, padding: VerticalPadding): Point {
   return { x: width / 2, y: (padding.top + height - padding.bottom) / 2 };
 }
 
@@ -42,8 +42,9 @@ export function getFocusCamera(viewport: Viewport, padding: VerticalPadding): Ca
   return { center, zoom: viewport.zoom };
 }
 
-/** The closest camera that shows all of `positions`, which must not be empty, inside the padding. */
+/** The closest camera that shows all of `positions` inside the padding; Bern without any. */
 export function fitCamera(positions: readonly Position[], size: Size, padding: VerticalPadding): Camera {
+  if (positions.length === 0) return getInitialCamera(null);
   const { projectPosition, unprojectPoint } = createProjection({ center: positions[0], zoom: MAX_FIT_ZOOM, size });
   const points = positions.map(projectPosition);
   const xValues = points.map(({ x }) => x);

@@ -15,7 +15,7 @@ function createEndpoint(stopId: string | null, name: string, position: Position 
 }
 
 /** The stops of `leg` whose position is known, in order. */
-function getLegStops(leg: Leg): Endpoint[] {
+export function getLegStops(leg: Leg): Endpoint[] {
   return [
     ...createEndpoint(leg.fromStopId, leg.fromStopName, leg.fromPosition),
     ...leg.intermediateStops.flatMap((call) => createEndpoint(call.stopId, call.stopName, call.position)),

@@ -1,6 +1,8 @@
+import type { Position } from '../geometry/position';
 import { MINUTE_MS } from '../time/duration';
 import { getDelayMinutes } from '../timetable/delay';
 import type { Departure } from '../timetable/types';
+import { interpolatePosition } from '../vehicles/interpolatePosition';
 import type { VehiclePosition, VehicleRoute, VehicleRouteStop, VehicleSegment } from '../vehicles/types';
 import { findNearestItems } from './findNearest';
 
@@ -31,20 +33,24 @@ export function findSameVehicle(
   return findNearestItems(candidates, vehicle, SAME_VEHICLE_SEARCH)[0]?.item ?? null;
 }
 
-/** The stops of `route` from the end of `segment` on. The time tells apart the calls of a loop at one stop. */
+/**
+ * The stops of `route` from the end of `segment` on; the time tells apart the calls of a loop at one stop.
+ * Without a route that has that stop, only the stop that `segment` names.
+ */
 export function getRemainingStops(
-  route: VehicleRoute,
-  segment: VehicleSegment,
+  route: VehicleRoute | null,
+  { toStopId, toStopName, arrivalMs, path }: VehicleSegment,
   delayMin: number | null,
 ): VehicleRouteStop[] {
-  const plannedArrivalMs = segment.arrivalMs - (delayMin ?? 0) * MINUTE_MS;
+  const plannedArrivalMs = arrivalMs - (delayMin ?? 0) * MINUTE_MS;
   const getTimeDifference = ({ planned }: VehicleRouteStop): number => Math.abs(Date.parse(planned) - plannedArrivalMs);
-  const [nextStop] = route.stops
-    .filter(({ stopId, name }) =>
-      segment.toStopId === null ? name === segment.toStopName : stopId === segment.toStopId,
-    )
+  const stops = route?.stops ?? [];
+  const [nextStop] = stops
+    .filter(({ stopId, name }) => (toStopId === null ? name === toStopName : stopId === toStopId))
     .sort((first, second) => getTimeDifference(first) - getTimeDifference(second));
-  return nextStop ? route.stops.slice(route.stops.indexOf(nextStop)) : [];
+  if (nextStop) return stops.slice(stops.indexOf(nextStop));
+  const { lat, lon } = path[path.length - 1];
+  return [{ stopId: toStopId, name: toStopName, lat, lon, planned: new Date(plannedArrivalMs).toISOString() }];
 }
 
 /** The delay of the departure of `line` that is planned for `planned`; null when the board does not tell. */
@@ -59,4 +65,10 @@ export function findDepartureDelay(
   const departure =
     candidates.length === 1 ? candidates[0] : candidates.find(({ destination }) => destination === direction);
   return departure ? getDelayMinutes(departure.planned, departure.realtime) : null;
+}
+
+/** A measured position is shown as it was reported. */
+export function getVehiclePositionAt(vehicle: VehiclePosition, nowMs: number): Position {
+  const { lat, lon } = vehicle.estimated ? interpolatePosition(vehicle.segments, nowMs) : vehicle;
+  return { lat, lon };
 }

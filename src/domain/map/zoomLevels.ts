@@ -6,6 +6,8 @@ export const STREET_ZOOM = 15;
 export const MIN_ZOOM = {
   longDistanceVehicles: 10,
   stops: 10,
+  /** Without a snapshot only the few stops around the centre are known. */
+  nearbyStops: 13,
   localVehicles: 13,
   offers: 13.5,
   stationNames: 13,

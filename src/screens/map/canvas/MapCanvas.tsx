@@ -1,0 +1,105 @@
+import { useMemo, useRef, type ReactElement, type RefObject } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { createProjection, type Point, type Viewport } from '../../../domain/geometry/mercator';
+import { findHitTarget } from '../../../domain/map/hitTest';
+import type { MapRoute } from '../../../domain/map/mapRoute';
+import type { MapStop } from '../../../domain/map/mapStops';
+import type { Projected } from '../../../domain/map/projectItems';
+import type { VehiclePosition } from '../../../domain/vehicles/types';
+import { useDependencies } from '../../../hooks/useDependencies';
+import type { MapHandle } from '../../../platform/map/MapProps';
+import type { MapCamera } from '../hooks/useMapCamera';
+import type { MapContent } from '../hooks/useMapContent';
+import type { StationOffer } from '../hooks/useMapOffers';
+import type { MapSelection } from '../hooks/useMapSelection';
+import { useOpenStop } from '../hooks/useOpenStop';
+import type { TileStatus } from '../hooks/useTileStatus';
+import { DotLayer, type DotLayerHandle } from './DotLayer';
+import { useMapMarkers } from './useMapMarkers';
+import { useMarkerAnimation } from './useMarkerAnimation';
+import { useMarkerSelection } from './useMarkerSelection';
+import { useRoutePolylines } from './useRoutePolylines';
+
+type MapItem = VehiclePosition | MapStop | StationOffer;
+
+interface MapCanvasProps {
+  mapRef: RefObject<MapHandle | null>;
+  camera: MapCamera;
+  content: MapContent;
+  selection: MapSelection;
+  route: MapRoute | null;
+  tiles: TileStatus;
+  /** Fires repeatedly while the rider pans or zooms. */
+  onGesture(): void;
+}
+
+/** The map view with its markers, route and dots. */
+export function MapCanvas(props: MapCanvasProps): ReactElement {
+  const { mapRef, camera, content, selection, route, tiles, onGesture } = props;
+  const { viewport } = camera;
+  const { MapView } = useDependencies();
+  const dotLayerRef = useRef<DotLayerHandle>(null);
+  const openStop = useOpenStop();
+
+  const selectedId = selection.vehicle?.tripId ?? selection.offer?.id ?? null;
+  const stops = useMemo(() => [...(route?.stops ?? []), ...content.stops], [route, content.stops]);
+  // A station that was chosen from the list has a marker even while its layer is off.
+  const offers = useMemo(
+    () => [...(selection.offer ? [selection.offer] : []), ...content.offers],
+    [selection.offer, content.offers],
+  );
+  const shown = useMarkerSelection({ viewport, vehicles: content.vehicles, stops, offers, selectedId });
+  const markers = useMapMarkers(shown, selectedId);
+  const polylines = useRoutePolylines(route);
+  useMarkerAnimation(mapRef, shown.vehicles, viewport);
+
+  function handleItemPress(item: MapItem | undefined): void {
+    if (item === undefined) selection.clear();
+    else if ('tripId' in item) selection.selectVehicle(item);
+    else if ('station' in item) selection.selectStation(item.station);
+    else openStop(item);
+  }
+
+  function handlePress(point: Point): void {
+    const targets: Projected<MapItem>[] = [...shown.vehicles, ...shown.offers, ...shown.stops, ...shown.dots];
+    handleItemPress(findHitTarget(targets, point)?.item);
+  }
+
+  function handleMarkerPress(id: string): void {
+    const target =
+      shown.vehicles.find(({ item }) => item.tripId === id) ??
+      [...shown.stops, ...shown.offers].find(({ item }) => item.id === id);
+    const marker = markers.find((candidate) => candidate.id === id);
+    if (target) handleItemPress(target.item);
+    // The rider's marker passes the press on to what lies under it.
+    else if (marker && viewport) handlePress(createProjection(viewport).projectPosition(marker.position));
+  }
+
+  function handleCameraMove(currentViewport: Viewport, isGesture: boolean): void {
+    dotLayerRef.current?.followCamera(currentViewport);
+    if (isGesture) onGesture();
+  }
+
+  return (
+    <View style={styles.canvas}>
+      <MapView
+        key={tiles.attemptIndex}
+        ref={mapRef}
+        initialCamera={camera.focus}
+        padding={camera.padding}
+        markers={markers}
+        polylines={polylines}
+        onCameraMove={handleCameraMove}
+        onCameraIdle={camera.setViewport}
+        onPress={handlePress}
+        onMarkerPress={handleMarkerPress}
+        onTilesLoaded={tiles.markLoaded}
+      />
+      {viewport && <DotLayer ref={dotLayerRef} dots={shown.dots} viewport={viewport} isDimmed={polylines.length > 0} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1, overflow: 'hidden' },
+});

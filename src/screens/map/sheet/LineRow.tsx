@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { LineBadge } from '../../../components/transit/LineBadge';
+import type { TransportMode } from '../../../domain/timetable/modes';
+import { SIZE, SPACING } from '../../../theme/tokens';
+
+interface LineRowProps {
+  mode: TransportMode;
+  line: string;
+  title: string;
+  value: string;
+  accessibilityLabel: string;
+  onPress(): void;
+}
+
+export function LineRow({ mode, line, title, value, ...touchableProps }: LineRowProps): ReactElement {
+  return (
+    <Touchable style={styles.row} {...touchableProps}>
+      <View style={styles.badge}>
+        <LineBadge mode={mode} line={line} />
+      </View>
+      <Text style={styles.title}>{title}</Text>
+      <Text variant="secondary" color="secondaryText" isTabular>
+        {value}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: SPACING.small,
+    minHeight: SIZE.row,
+    paddingVertical: SPACING.small,
+  },
+  badge: { minWidth: 60, alignItems: 'flex-start' },
+  title: { flexGrow: 1, flexBasis: 100 },
+});

@@ -6,6 +6,7 @@ import { Touchable } from './Touchable';
 
 interface CardProps {
   accessibilityLabel: string;
+  testID?: string;
   onPress(): void;
   /** `hero` is the one large card of a screen. `compact` is a row that starts with a `Thumbnail`. */
   variant?: 'hero' | 'regular' | 'compact';

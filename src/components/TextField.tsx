@@ -52,7 +52,7 @@ const LABEL_OVERLAP = 28;
 
 const useStyles = createStylesHook((colors) => ({
   field: { gap: 6 },
-  box: { borderWidth: 1, borderColor: colors.secondaryText, borderRadius: RADIUS.control },
+  box: { borderWidth: 1, borderColor: colors.fieldBorder, borderRadius: RADIUS.control },
   invalidBox: { borderColor: colors.danger },
   label: { paddingTop: 10, paddingHorizontal: SPACING.large, marginBottom: 1 - LABEL_OVERLAP },
   input: {

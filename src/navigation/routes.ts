@@ -6,7 +6,8 @@ import type { IsoInstant } from '../domain/time/duration';
 import type { Connection, Departure, Endpoint } from '../domain/timetable/types';
 
 export type TabParamList = {
-  Home: undefined;
+  /** `origin` is the one that the rider picked for this opening. */
+  Home: { origin?: Endpoint } | undefined;
   Map: undefined;
   Traffic: undefined;
   Settings: undefined;

@@ -3,8 +3,8 @@ import { getExpectedArrival, getExpectedDeparture } from './delay';
 import { getBoardingLeg } from './rides';
 import type { Connection, Leg } from './types';
 
-export function getPlannedMinutes(leg: Leg): number {
-  return getMinutesBetween(leg.departPlanned, leg.arrivePlanned);
+export function getPlannedMinutes({ departPlanned, arrivePlanned }: Leg | Connection): number {
+  return getMinutesBetween(departPlanned, arrivePlanned);
 }
 
 /** From the first ride's departure to the arrival: the span between the two times that a row shows. */

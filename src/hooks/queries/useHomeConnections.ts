@@ -1,31 +1,50 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  hashKey,
+  useQueries,
+  useQueryClient,
+  type QueryFunctionContext,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import type { ConnectionList } from '../../domain/timetable/connectionList';
 import { getRoutingTarget, isSameEndpoint } from '../../domain/timetable/endpoint';
+import type { TransportMode } from '../../domain/timetable/modes';
+import type { Endpoint } from '../../domain/timetable/types';
 import { useDependencies } from '../useDependencies';
-import { DEPART_NOW, fetchConnectionList, type Journey } from './fetchConnectionList';
+import { DEPART_NOW, fetchConnectionList } from './fetchConnectionList';
 import { queryKeys } from './queryKeys';
 import { useRealtimeQueryOptions } from './useRealtimeQueryOptions';
 
-/** The key omits the origin, so that the cached list is found wherever the rider is; the data names its own origin. */
-export function useHomeConnections(journey: Journey, isEnabled = true): UseQueryResult<ConnectionList> {
+/**
+ * One query a destination. The key omits the origin, so that the cached list is found wherever the rider is;
+ * a list from another origin is requested again.
+ */
+export function useHomeConnections(
+  origin: Endpoint,
+  destinations: Endpoint[],
+  modes: TransportMode[],
+): UseQueryResult<ConnectionList>[] {
   const dependencies = useDependencies();
   const queryClient = useQueryClient();
-  const realtimeOptions = useRealtimeQueryOptions(isEnabled);
-  const queryKey = queryKeys.homeConnections(getRoutingTarget(journey.destination), journey.modes);
-  const query = useQuery({
+  const realtimeOptions = useRealtimeQueryOptions();
+  const queryOptions = destinations.map((destination) => ({
     ...realtimeOptions,
-    queryKey,
-    queryFn: (context) => fetchConnectionList(dependencies, { ...journey, ...DEPART_NOW }, context),
+    queryKey: queryKeys.homeConnections(getRoutingTarget(destination), modes),
+    queryFn: (context: QueryFunctionContext) =>
+      fetchConnectionList(dependencies, { origin, destination, modes, ...DEPART_NOW }, context),
+  }));
+  const queries = useQueries({ queries: queryOptions });
+
+  const refetchOtherOrigins = useEffectEvent(() => {
+    queries.forEach(({ data }, index) => {
+      if (data === undefined || isSameEndpoint(data.origin, origin)) return;
+      void queryClient.refetchQueries({ queryKey: queryOptions[index].queryKey }, { cancelRefetch: false });
+    });
   });
-
-  const listOrigin = query.data?.origin;
-  const needsRefetch =
-    realtimeOptions.enabled && listOrigin !== undefined && !isSameEndpoint(listOrigin, journey.origin);
-  const refetch = useEffectEvent(() => queryClient.refetchQueries({ queryKey }, { cancelRefetch: false }));
+  const originsHash = hashKey([origin, ...queries.map(({ data }) => data?.origin)]);
   useEffect(() => {
-    if (needsRefetch) void refetch();
-  }, [needsRefetch, journey.origin, query.dataUpdatedAt]);
+    if (realtimeOptions.enabled) refetchOtherOrigins();
+  }, [realtimeOptions.enabled, originsHash]);
 
-  return query;
+  return queries;
 }

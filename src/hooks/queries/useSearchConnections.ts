@@ -7,17 +7,22 @@ import { queryKeys } from './queryKeys';
 import { useRealtimeQueryOptions } from './useRealtimeQueryOptions';
 
 /** One query a page. Pages are requested by time, because the provider's page numbers repeat results. */
-export function useSearchConnections(journey: Journey, pageTimes: SearchTime[]): UseQueryResult<ConnectionList>[] {
+export function useSearchConnections(
+  journey: Journey | null,
+  pageTimes: SearchTime[],
+): UseQueryResult<ConnectionList>[] {
   const dependencies = useDependencies();
   const realtimeOptions = useRealtimeQueryOptions();
-  const from = getRoutingTarget(journey.origin);
-  const to = getRoutingTarget(journey.destination);
+  const requests = journey === null ? [] : pageTimes.map((pageTime) => ({ ...journey, ...pageTime }));
   return useQueries({
-    queries: pageTimes.map((pageTime) => ({
+    queries: requests.map((request) => ({
       ...realtimeOptions,
-      queryKey: queryKeys.searchConnections({ from, to, modes: journey.modes, ...pageTime }),
-      queryFn: (context: QueryFunctionContext) =>
-        fetchConnectionList(dependencies, { ...journey, ...pageTime }, context),
+      queryKey: queryKeys.searchConnections({
+        ...request,
+        origin: getRoutingTarget(request.origin),
+        destination: getRoutingTarget(request.destination),
+      }),
+      queryFn: (context: QueryFunctionContext) => fetchConnectionList(dependencies, request, context),
     })),
   });
 }

@@ -19,6 +19,11 @@ export async function emitMapEvent(handlerName: string, nativeEvent: object = {}
   await act(async () => getNativeMap().props[handlerName]({ nativeEvent }));
 }
 
+/** Needs fake timers. */
+export async function waitForNativeProps(): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(50));
+}
+
 /** Lays the map out and reports it as ready, with `region` as the area inside its padding. */
 export async function startNativeMap({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): Promise<void> {
   NativeModules.RNMapsAirModule.getMapBoundaries.mockResolvedValue({
@@ -27,4 +32,5 @@ export async function startNativeMap({ latitude, longitude, latitudeDelta, longi
   });
   await emitMapEvent('onLayout', { layout: MAP_SIZE });
   await emitMapEvent('onMapReady');
+  await waitForNativeProps();
 }

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import type { default as MapView, MapViewProps } from 'react-native-maps';
-import { createProjection, type Size, type Viewport } from '../../domain/geometry/mercator';
+import { createProjection, type Camera, type Size, type Viewport } from '../../domain/geometry/mercator';
 import { createGoogleCamera, getRegionBounds, getViewport, type VisibleBounds } from './googleGeometry';
 import type { MapHandle, MapProps } from './MapProps';
 
@@ -11,6 +11,9 @@ interface GoogleCamera {
   cameraProps: MapViewProps;
 }
 
+/** Long enough for changed props to reach the native view, which commands and module calls can overtake. */
+const PROP_UPDATE_DELAY_MS = 50;
+
 /** Translates between the camera part of `MapProps` and the props and events of react-native-maps. */
 export function useGoogleCamera(mapView: RefObject<MapView | null>, props: MapProps): GoogleCamera {
   const { padding, onCameraMove, onCameraIdle, onPress } = props;
@@ -18,7 +21,7 @@ export function useGoogleCamera(mapView: RefObject<MapView | null>, props: MapPr
   const [idleZoom, setIdleZoom] = useState(initialCamera.zoom);
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const [isReady, setIsReady] = useState(false);
-  const requestedCamera = useRef(initialCamera);
+  const latestMove = useRef({ camera: initialCamera, endMs: 0 });
   const latestViewport = useRef<Viewport | null>(null);
 
   function updateViewport(bounds: VisibleBounds): Viewport | null {
@@ -33,26 +36,31 @@ export function useGoogleCamera(mapView: RefObject<MapView | null>, props: MapPr
     onCameraIdle(viewport);
   }
 
-  // A new size or padding changes the viewport, and no region event is guaranteed to follow.
-  const reportBounds = useEffectEvent(reportIdle);
+  function moveCamera(camera: Camera, durationMs: number): void {
+    latestMove.current = { camera, endMs: Date.now() + durationMs };
+    if (!isReady) return;
+    // `animateCamera` replaces a duration of 0 with 500 ms.
+    if (durationMs === 0) mapView.current?.setCamera(createGoogleCamera(camera));
+    else mapView.current?.animateCamera(createGoogleCamera(camera), { duration: durationMs });
+  }
+
+  const handleVisibleAreaChange = useEffectEvent((changedAtMs: number) => {
+    // On Android, a new padding cancels the running animation.
+    const { camera, endMs } = latestMove.current;
+    if (endMs > changedAtMs) return moveCamera(camera, Math.max(0, endMs - Date.now()));
+    // The viewport has changed, and no region event is guaranteed to follow. The call fails on a detached view.
+    mapView.current?.getMapBoundaries().then(reportIdle, () => undefined);
+  });
   useEffect(() => {
     if (!isReady) return;
-    // The request fails while the native view is detached; the next region event reports the viewport then.
-    mapView.current?.getMapBoundaries().then(
-      (bounds) => reportBounds(bounds),
-      () => undefined,
-    );
-  }, [mapView, isReady, size.width, size.height, padding.top, padding.bottom]);
+    const changedAtMs = Date.now();
+    const timer = setTimeout(() => handleVisibleAreaChange(changedAtMs), PROP_UPDATE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isReady, size.width, size.height, padding.top, padding.bottom]);
 
   return {
     idleZoom,
-    moveCamera(camera, durationMs) {
-      requestedCamera.current = camera;
-      if (!isReady) return;
-      // `animateCamera` replaces a duration of 0 with 500 ms.
-      if (durationMs === 0) mapView.current?.setCamera(createGoogleCamera(camera));
-      else mapView.current?.animateCamera(createGoogleCamera(camera), { duration: durationMs });
-    },
+    moveCamera,
     cameraProps: {
       initialCamera: createGoogleCamera(initialCamera),
       mapPadding: { top: padding.top, bottom: padding.bottom, left: 0, right: 0 },
@@ -61,7 +69,8 @@ export function useGoogleCamera(mapView: RefObject<MapView | null>, props: MapPr
       onLayout: ({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height }),
       onMapReady() {
         // The map takes `initialCamera` before its padding, and Android takes no camera command before this event.
-        mapView.current?.setCamera(createGoogleCamera(requestedCamera.current));
+        mapView.current?.setCamera(createGoogleCamera(latestMove.current.camera));
+        latestMove.current.endMs = 0;
         setIsReady(true);
       },
       onRegionChange(region, { isGesture = false }) {

@@ -4,7 +4,13 @@ import MapView, { MapMarker as NativeMarker } from 'react-native-maps';
 import { GoogleMap } from '../../../src/platform/map/GoogleMap';
 import type { MapProps } from '../../../src/platform/map/MapProps';
 import { buildMapMarker, buildMapProps } from '../../support/buildMapProps';
-import { emitMapEvent, getNativeChildren, getNativeMap, startNativeMap } from '../../support/nativeGoogleMap';
+import {
+  emitMapEvent,
+  getNativeChildren,
+  getNativeMap,
+  startNativeMap,
+  waitForNativeProps,
+} from '../../support/nativeGoogleMap';
 
 // The 390 × 360 points inside the padding, at zoom 8 with 46.95, 7.44 in their centre.
 const REGION = { latitude: 46.945744, longitude: 7.44, latitudeDelta: 1.349945, longitudeDelta: 2.142334 };
@@ -85,7 +91,8 @@ describe('camera', () => {
     const props = await renderReadyMap();
     props.onCameraIdle.mockClear();
 
-    await screen.rerenderAsync(<GoogleMap {...props} padding={{ top: 100, bottom: 120 }} />);
+    screen.rerender(<GoogleMap {...props} padding={{ top: 100, bottom: 120 }} />);
+    await waitForNativeProps();
 
     expect(props.onCameraIdle).toHaveBeenCalledTimes(1);
   });
@@ -96,6 +103,16 @@ describe('camera', () => {
     ref.current?.moveCamera(THUN_CAMERA, 280);
 
     expect(animateCamera).toHaveBeenCalledWith(NATIVE_THUN_CAMERA, { duration: 280 });
+  });
+
+  test('resumes an animation that a change of padding interrupts', async () => {
+    const props = await renderReadyMap();
+
+    props.ref.current?.moveCamera(THUN_CAMERA, 280);
+    screen.rerender(<GoogleMap {...props} padding={{ top: 100, bottom: 120 }} />);
+    await waitForNativeProps();
+
+    expect(animateCamera).toHaveBeenLastCalledWith(NATIVE_THUN_CAMERA, { duration: 230 });
   });
 
   test('does not animate a move with a duration of 0', async () => {

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SkeletonBlock } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -17,6 +17,8 @@ import { SPACING } from '../../theme/tokens';
 
 /** From here on, a departure on another day shows that day instead of a countdown. */
 const DISTANT_MINUTES = 60;
+/** With less room than this at the default text size, the destination takes its own line instead of breaking a word. */
+const MIN_DESTINATION_WIDTH = 96;
 
 /** "Cancelled", "now", "5 min" or "Tomorrow". */
 function useDepartureStatus(departure: Departure): string {
@@ -71,6 +73,7 @@ export const DepartureRow = memo(function DepartureRow({ departure, onPress }: D
   const { describeLine, describePlatform, describeTime } = useFormatters();
   const { mode, line, destination, planned, realtime, platform, cancelled } = departure;
   const status = useDepartureStatus(departure);
+  const { fontScale } = useWindowDimensions();
   const label = [
     describeLine(departure),
     destination && t('direction', { direction: destination }),
@@ -92,7 +95,11 @@ export const DepartureRow = memo(function DepartureRow({ departure, onPress }: D
       </View>
       <View style={styles.textColumn}>
         <View style={styles.firstLine}>
-          <Text color={cancelled ? 'secondaryText' : 'text'} isStruckThrough={cancelled} style={styles.destination}>
+          <Text
+            color={cancelled ? 'secondaryText' : 'text'}
+            isStruckThrough={cancelled}
+            style={[styles.destination, { flexBasis: MIN_DESTINATION_WIDTH * fontScale }]}
+          >
             {destination}
           </Text>
           <Text variant={cancelled ? 'secondaryStrong' : 'bodyStrong'} color={cancelled ? 'danger' : 'text'} isTabular>
@@ -131,9 +138,9 @@ const styles = StyleSheet.create({
   },
   badgeColumn: { minWidth: 68, maxWidth: '100%', alignItems: 'flex-start' },
   // The basis moves the text below a badge that is too wide to share the row, as at a large text size.
-  textColumn: { flexGrow: 1, flexBasis: 170 },
-  firstLine: { flexDirection: 'row', alignItems: 'baseline', columnGap: SPACING.small },
-  destination: { flex: 1 },
+  textColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  firstLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.small },
+  destination: { flexGrow: 1, flexShrink: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 5 },
   skeletonLines: { gap: SPACING.small },
 });

@@ -42,6 +42,6 @@ export function Confirmation({
 }
 
 const styles = StyleSheet.create({
-  confirmation: { width: '100%', gap: SPACING.small },
+  confirmation: { gap: SPACING.small },
   consequence: { marginBottom: SPACING.small },
 });

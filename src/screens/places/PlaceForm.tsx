@@ -13,6 +13,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { savePlace } from '../../store/placeActions';
 import { deletePlace } from '../../store/placesSlice';
 import { DeleteConfirmation } from './DeleteConfirmation';
+import { FooterScrollView } from './FooterScrollView';
 import { PlaceFields } from './PlaceFields';
 import { ReplaceConfirmation } from './ReplaceConfirmation';
 import { useCloseGuard } from './useCloseGuard';
@@ -104,7 +105,7 @@ export function PlaceForm({ place, initialKind, canDelete }: PlaceFormProps): Re
           />
         )
       }
-      footer={questionElement}
+      footer={questionElement && <FooterScrollView>{questionElement}</FooterScrollView>}
     >
       <PageTitle
         title={place.stopName}

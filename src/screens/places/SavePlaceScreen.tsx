@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DividedList } from '../../components/Divider';
 import { playSuccessHaptic } from '../../components/haptics';
-import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { SheetPage } from '../../components/pages/SheetPage';
 import { getPlaceIcon } from '../../components/transit/getPlaceIcon';
@@ -32,14 +31,14 @@ export function SavePlaceScreen({ route, navigation }: ScreenProps<'SavePlace'>)
   }
 
   function selectKind(kind: (typeof UNIQUE_KINDS)[number]): void {
-    const newPlace = kind === place.kind ? place : { ...place, kind, label: t(`kinds.${kind}`) };
+    const newPlace = { ...place, kind, label: t(`kinds.${kind}`) };
     const replacedPlace = findReplacedPlace(places, newPlace);
     if (replacedPlace) setReplacement({ newPlace, replacedPlace });
     else saveAndClose(newPlace);
   }
 
   return (
-    <SheetPage title={t('saveAs', { stop: place.stopName })}>
+    <SheetPage title={t('saveStop', { stop: place.stopName })}>
       {replacement ? (
         <ReplaceConfirmation
           {...replacement}
@@ -54,14 +53,13 @@ export function SavePlaceScreen({ route, navigation }: ScreenProps<'SavePlace'>)
               icon={getPlaceIcon(kind)}
               title={t(`kinds.${kind}`)}
               value={places.find((other) => other.kind === kind)?.stopName}
-              accessory={place.kind === kind ? <Icon name="checkmark" /> : null}
+              accessory={null}
               onPress={() => selectKind(kind)}
             />
           ))}
           <ListRow
             icon={getPlaceIcon('custom')}
             title={t('customName')}
-            value={place.kind === 'custom' ? place.label : undefined}
             onPress={() => navigation.replace('NamePlace', { destination, kind: 'custom' })}
           />
         </DividedList>

@@ -186,6 +186,20 @@ describe('requests', () => {
 });
 
 describe('notice page', () => {
+  test('opens from the card on a related connection', async () => {
+    const disruptions = [buildDisruption({ lines: ['IC 8'], stopIds: [BERN.id] })];
+    await renderApp({
+      disruptionFeed: createScriptedDisruptionFeed({ disruptions }),
+      profile: buildHabitProfile(),
+      timetableApi: createScriptedTimetableApi({ connections: [buildDirectConnection()] }),
+    });
+    await pressControl(/IC 8/);
+
+    await pressControl(`Traffic notice, ${TITLE}, Until 11:30`);
+
+    expect(screen.getByText('Affected stations')).toBeOnTheScreen();
+  });
+
   test('lists the coming periods and omits the ended ones', async () => {
     const validityPeriods = ['2027-01-10', '2027-01-11', '2027-01-12'].map((date) => ({
       from: toInstant('07:00', date),

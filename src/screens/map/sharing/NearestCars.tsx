@@ -4,18 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { DividedList } from '../../../components/Divider';
-import { EmptyState, ErrorState } from '../../../components/EmptyState';
 import { Text } from '../../../components/Text';
 import { getDistanceMeters, type Position } from '../../../domain/geometry/position';
 import { getNearestFreeStations } from '../../../domain/sharedMobility/nearby';
 import type { CarStation } from '../../../domain/sharedMobility/types';
 import { useNearbyCars } from '../../../hooks/queries/useNearbyCars';
 import { useNetworkStatus } from '../../../hooks/useNetworkStatus';
+import { getErrorMessageKey } from '../../../i18n/getErrorMessageKey';
 import { SPACING } from '../../../theme/tokens';
+import { CarListMessage } from './CarListMessage';
 import { CarListSkeleton, CarStationRow } from './CarStationRow';
 
-/** How far the map's centre must be from the list's for the rider to have panned away. */
-const MIN_PAN_METERS = 1000;
+/** How far the map's centre must be from a position for the rider to have panned away. */
+const MIN_PAN_METERS = 500;
 
 interface NearestCarsProps {
   /** Null makes the list follow `mapCenter`. */
@@ -32,6 +33,25 @@ interface CarListProps extends Pick<NearestCarsProps, 'onSelectStation'> {
   isNearRider: boolean;
 }
 
+function CarListError({
+  error,
+  isOnline,
+  onRetry,
+}: {
+  error: Error;
+  isOnline: boolean;
+  onRetry(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <CarListMessage
+      illustration={isOnline ? 'failure' : 'offline'}
+      title={t(isOnline ? getErrorMessageKey(error) : 'errors.offline')}
+      action={{ label: t('retry'), onPress: onRetry }}
+    />
+  );
+}
+
 function CarList({ center, isNearRider, onSelectStation }: CarListProps): ReactElement {
   const { t } = useTranslation('sharing');
   const { isOnline } = useNetworkStatus();
@@ -40,8 +60,8 @@ function CarList({ center, isNearRider, onSelectStation }: CarListProps): ReactE
 
   if (nearestStations.length === 0) {
     if (isLoading) return <CarListSkeleton />;
-    if (error) return <ErrorState error={error} onRetry={refetch} />;
-    return <EmptyState illustration="car" title={t('noFreeCars')} detail={t('noFreeCarsDetail')} />;
+    if (error) return <CarListError error={error} isOnline={isOnline} onRetry={refetch} />;
+    return <CarListMessage illustration="car" title={t('noFreeCars')} detail={t('noFreeCarsDetail')} />;
   }
   return (
     <>
@@ -67,7 +87,9 @@ export function NearestCars(props: NearestCarsProps): ReactElement {
   const { t } = useTranslation('sharing');
   const center = areaCenter ?? riderPosition ?? mapCenter;
   const isNearRider = areaCenter === null && riderPosition !== null;
-  const canListArea = getDistanceMeters(center, mapCenter) >= MIN_PAN_METERS;
+  const hasPannedFrom = (position: Position | null): boolean =>
+    position === null || getDistanceMeters(position, mapCenter) >= MIN_PAN_METERS;
+  const canListArea = hasPannedFrom(center) && hasPannedFrom(riderPosition);
   const canListNearRider = areaCenter !== null && riderPosition !== null;
   return (
     <View style={styles.content}>

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, type Action } from '../../../components/Button';
+import { Illustration, type IllustrationName } from '../../../components/illustrations/Illustration';
+import { Text } from '../../../components/Text';
+import { SPACING } from '../../../theme/tokens';
+
+interface CarListMessageProps {
+  illustration: IllustrationName;
+  title: string;
+  detail?: string;
+  action?: Action;
+}
+
+/** An `EmptyState` laid out as a row, because the sentence of a centred one lies below the half-open sheet. */
+export function CarListMessage({ illustration, title, detail, action }: CarListMessageProps): ReactElement {
+  return (
+    <View style={styles.message}>
+      <Illustration name={illustration} height={72} />
+      <View style={styles.texts}>
+        <Text variant="bodyStrong">{title}</Text>
+        {detail && (
+          <Text variant="secondary" color="secondaryText">
+            {detail}
+          </Text>
+        )}
+        {action && <Button {...action} variant="secondary" style={styles.action} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { flexDirection: 'row', alignItems: 'center', gap: SPACING.large, paddingVertical: SPACING.medium },
+  texts: { flex: 1, gap: 2 },
+  action: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: 6 },
+});

@@ -16,7 +16,7 @@ interface BaseMapProps {
   bottomPadding: number;
 }
 
-const FOREIGN_LAND_COLORS = { light: '#E8E7E1', dark: '#1E1E20' };
+const FOREIGN_LAND_COLORS = { light: '#E8E7E1', dark: '#19191B' };
 const MIN_DETAIL_ZOOM = 10;
 const MAX_TOWN_NAME_ZOOM = 14;
 const ATTRIBUTION = 'Stand-in map · BFS, GEOSTAT';
@@ -42,7 +42,7 @@ export function BaseMap({ viewport, polylines, bottomPadding }: BaseMapProps): R
         {zoom >= MIN_DETAIL_ZOOM && (
           <>
             <Path d={createPathData(RIVERS, viewport)} stroke={colors.water} strokeWidth={getStrokeWidth(2, zoom)} />
-            <Path d={createPathData(RAILWAYS, viewport)} stroke={colors.border} strokeOpacity={0.6} />
+            <Path d={createPathData(RAILWAYS, viewport)} stroke={colors.border} strokeOpacity={0.35} />
             <Path d={createPathData(ROADS, viewport)} stroke={colors.road} strokeWidth={getStrokeWidth(1.2, zoom)} />
           </>
         )}

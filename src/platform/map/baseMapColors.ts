@@ -15,9 +15,9 @@ const LIGHT_COLORS: BaseMapColors = {
 };
 
 const DARK_COLORS: BaseMapColors = {
-  land: '#262628',
+  land: '#232325',
   water: '#1B3242',
-  road: '#3A3A3D',
+  road: '#343437',
   border: '#55555A',
   label: '#A8A8AD',
 };

@@ -4,7 +4,7 @@ import { getWalkMinutes } from '../network/walking';
 import type { Route, RouteLeg, RouteQuery, RouteRide, Waypoint } from './types';
 
 /** Needed after every ride, in addition to a walk to another stop. */
-export const TRANSFER_MINUTES = 2;
+export const TRANSFER_MINUTES = 4;
 
 export function createWalkLeg(from: Waypoint, to: Waypoint, departureMinute: EpochMinute): RouteLeg {
   return { from, to, departureMinute, arrivalMinute: departureMinute + getWalkMinutes(from, to), ride: null };

@@ -30,15 +30,16 @@ function createDestination(kind: PlaceKind, label: string, stopName: string): De
   return { id: `place-${id}`, kind, label, stopId: id, stopName, lat, lon };
 }
 
-const HOME = createDestination('home', 'Home', 'Köniz, Zentrum');
+// Over 200 m from Köniz station, so that a rider at home does not count as at the station.
+const HOME = { ...createDestination('home', 'Home', 'Köniz, Zentrum'), lat: 46.9223, lon: 7.4164 };
 const WORK = createDestination('work', 'Work', 'Bern, Bundesplatz');
 const GYM = createDestination('custom', 'Gym', 'Münsingen, Sonnhalde');
 const THUN = createDestination('learned', 'Thun', 'Thun');
 const BEAR_PARK = createDestination('learned', 'Bern, Bärenpark', 'Bern, Bärenpark');
 
-/** A short walk from the stop of `destination`. */
+/** A short walk from the stop of `destination`, and at work within 500 m of Bern station for `at-station`. */
 function getDoorPosition({ lat, lon }: Destination): Position {
-  return { lat: lat + 0.0007, lon: lon + 0.0009 };
+  return { lat: lat + 0.0002, lon: lon - 0.0006 };
 }
 
 function getDaytimeDestination(weekday: number): Destination {

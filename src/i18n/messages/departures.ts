@@ -4,6 +4,7 @@ export const departuresMessages = defineMessages({
   en: {
     title: 'Departures',
     showOnMap: 'Show on map',
+    departsNow: 'now',
     allModes: 'All',
     showAllModes: 'Show all departures',
     noDepartures: 'No departures in the next 24 hours',
@@ -20,6 +21,7 @@ export const departuresMessages = defineMessages({
   de: {
     title: 'Abfahrten',
     showOnMap: 'Auf der Karte zeigen',
+    departsNow: 'jetzt',
     allModes: 'Alle',
     showAllModes: 'Alle Abfahrten zeigen',
     noDepartures: 'Keine Abfahrten in den nächsten 24 Stunden',
@@ -36,6 +38,7 @@ export const departuresMessages = defineMessages({
   fr: {
     title: 'Départs',
     showOnMap: 'Voir sur la carte',
+    departsNow: 'départ',
     allModes: 'Tous',
     showAllModes: 'Voir tous les départs',
     noDepartures: 'Aucun départ dans les prochaines 24\u00a0heures',
@@ -52,6 +55,7 @@ export const departuresMessages = defineMessages({
   it: {
     title: 'Partenze',
     showOnMap: 'Mostra sulla mappa',
+    departsNow: 'ora',
     allModes: 'Tutti',
     showAllModes: 'Mostra tutte le partenze',
     noDepartures: 'Nessuna partenza nelle prossime 24 ore',

@@ -22,12 +22,12 @@ const MIN_DESTINATION_WIDTH = 96;
 
 /** "Cancelled", "now", "5 min" or "Tomorrow". */
 function useDepartureStatus(departure: Departure): string {
-  const { t } = useTranslation('transit');
+  const { t } = useTranslation(['transit', 'departures']);
   const { formatDay, formatDuration } = useFormatters();
   return useClockValue((now) => {
     if (departure.cancelled) return t('cancelled');
     const minutes = getMinutesUntil(getExpectedTime(departure), now);
-    if (minutes <= 0) return t('now');
+    if (minutes <= 0) return t('departures:departsNow');
     const isOnAnotherDay = getZurichDayOffset(departure.planned, now) > 0;
     return isOnAnotherDay && minutes >= DISTANT_MINUTES ? formatDay(departure.planned) : formatDuration(minutes);
   });

@@ -158,6 +158,14 @@ describe('the mode filter', () => {
   });
 });
 
+test('the header button opens the map', async () => {
+  await openStopDepartures({ departures: [TRAM] });
+
+  await pressControl('Show on map');
+
+  expect(screen.getByTestId('map')).toBeOnTheScreen();
+});
+
 describe('states', () => {
   test('shows a skeleton until the first response', async () => {
     await openStopDepartures({ api: { getDepartures: () => new Promise(() => {}) } });

@@ -1,4 +1,5 @@
 import { matchesQuery } from '../../src/domain/timetable/stopQuery';
+import { ServiceError } from '../../src/services/http/ServiceError';
 import { BERN, KOENIZ, OFFICE, SPIEZ, THUN } from './builders';
 
 export function createScriptedTimetableApi({ connections = [], departures = [], nearbyStops = [], trip = null } = {}) {
@@ -89,4 +90,24 @@ export function createScriptedStorage() {
     setItem: jest.fn(async (key, value) => void values.set(key, value)),
     removeItem: jest.fn(async (key) => void values.delete(key)),
   };
+}
+
+/** A timetable whose every method fails with a ServiceError of `kind`. */
+export function createFailingTimetableApi(kind = 'server') {
+  const timetableApi = createScriptedTimetableApi();
+  Object.values(timetableApi).forEach((method) => method.mockRejectedValue(new ServiceError(kind, 'Scripted failure')));
+  return timetableApi;
+}
+
+/** The dependencies of a phone in airplane mode. */
+export function createOfflineDependencies() {
+  return {
+    timetableApi: createFailingTimetableApi('offline'),
+    networkMonitor: createScriptedNetworkMonitor({ isOnline: false }),
+  };
+}
+
+/** A mock implementation whose request never ends. */
+export function createPendingPromise() {
+  return new Promise(() => undefined);
 }

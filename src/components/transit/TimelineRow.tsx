@@ -27,10 +27,10 @@ export function TimelineRow({ time, colorAbove, colorBelow, node, children }: Ti
     <View style={styles.row}>
       <View style={styles.timeColumn}>
         {/* Gives the column the same width in every row, at any text size. */}
-        <Text aria-hidden variant="bodyStrong" isTabular maxFontSizeMultiplier={1.5} style={styles.widthReference}>
-          {'\u2007'.repeat(7)}
+        <Text aria-hidden variant="bodyStrong" isTabular numberOfLines={1} style={styles.widthReference}>
+          00:00 +00
         </Text>
-        <View style={styles.time}>{time}</View>
+        {time}
       </View>
       <View style={styles.lineColumn}>
         <View style={[styles.lineAbove, colorAbove !== null && { backgroundColor: colorAbove }]} />
@@ -44,10 +44,8 @@ export function TimelineRow({ time, colorAbove, colorBelow, node, children }: Ti
 
 const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row' },
-  timeColumn: { paddingRight: SPACING.small },
+  timeColumn: { maxWidth: '38%', paddingRight: SPACING.tiny },
   widthReference: { height: 0, opacity: 0 },
-  // A zero width with a full minimum width fills the column without widening it.
-  time: { width: 0, minWidth: '100%' },
   lineColumn: { width: NODE_SIZE, alignItems: 'center' },
   lineAbove: { width: LINE_WIDTH, height: NODE_CENTER },
   lineBelow: { width: LINE_WIDTH, flexGrow: 1 },

@@ -1,0 +1,46 @@
+import { screen } from '@testing-library/react-native';
+import { buildDirectConnection, buildHabitProfile, buildStopCall, KOENIZ, toInstant } from '../../support/builders';
+import { openConnection } from '../../support/flows';
+import { pressControl, renderApp, restartApp } from '../../support/renderApp';
+import { createOfflineDependencies, createScriptedTimetableApi } from '../../support/scriptedFakes';
+
+/** Opens the 08:10 to 08:30 connection, and starts the app again offline at `time`. */
+async function restartOfflineAt(time) {
+  const intermediateStops = [buildStopCall({ stop: KOENIZ, time: '08:18' })];
+  const timetableApi = createScriptedTimetableApi({ connections: [buildDirectConnection({ intermediateStops })] });
+  const app = await renderApp({ profile: buildHabitProfile(), timetableApi });
+  await openConnection();
+  return restartApp(app, { now: toInstant(time), ...createOfflineDependencies() });
+}
+
+test('shows an opened connection in progress with its next stop', async () => {
+  await restartOfflineAt('08:15');
+
+  expect(screen.getByRole('button', { name: 'On your way to Thun, Next: Köniz, 08:18' })).toBeOnTheScreen();
+});
+
+test('opens its timeline with the next stop marked', async () => {
+  await restartOfflineAt('08:15');
+
+  await pressControl(/^On your way/);
+
+  expect(screen.getByRole('button', { name: 'Köniz, 08:18, Next stop' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['before it starts', '08:05'],
+  ['after it arrives', '08:31'],
+])('does not show it %s', async (_name, time) => {
+  await restartOfflineAt(time);
+
+  expect(screen.queryByText('On your way to Thun')).toBeNull();
+});
+
+test('keeps it dismissed after a restart', async () => {
+  const app = await restartOfflineAt('08:15');
+
+  await pressControl('Dismiss this journey');
+  await restartApp(app);
+
+  expect(screen.queryByText('On your way to Thun')).toBeNull();
+});

@@ -16,12 +16,12 @@ async function compileArchive(archive: Archive, requestedStartDay: number): Prom
   const feedInfo = await readFeedInfo(archive);
   const startDay = Math.max(requestedStartDay, feedInfo.startDay ?? requestedStartDay);
   const maxDayCount = Math.max(0, Math.min(MAX_DAY_COUNT, (feedInfo.endDay ?? Infinity) - startDay + 1));
-  const { calendars, indexById: calendarIndexById } = await readCalendars(archive, startDay, maxDayCount);
+  const { calendars, serviceIds } = await readCalendars(archive, startDay, maxDayCount);
   const lastServiceDayIndex = calendars.reduce((last, dayFlags) => Math.max(last, dayFlags.lastIndexOf(1)), -1);
   if (lastServiceDayIndex === -1) throw new Error(`The feed has no service from ${formatEpochDay(startDay)} on`);
 
-  const { stops, indexById: stopIndexById } = await readStops(archive);
-  const { routes, indexById: routeIndexById } = await readRoutes(archive);
+  const { stops, stopIds } = await readStops(archive);
+  const { routes, routeIds } = await readRoutes(archive);
   const encoder = createSnapshotEncoder({
     releaseDate: formatEpochDay(feedInfo.releaseDay ?? feedInfo.startDay ?? startDay),
     startDate: formatEpochDay(startDay),
@@ -30,8 +30,8 @@ async function compileArchive(archive: Archive, requestedStartDay: number): Prom
     routes,
     calendars,
   });
-  const trips = await readTrips(archive, routeIndexById, calendarIndexById);
-  await readStopTimes(archive, trips, stopIndexById, encoder.addTrip);
+  const trips = await readTrips(archive, routeIds, serviceIds);
+  await readStopTimes(archive, trips, stopIds, encoder.addTrip);
   return encoder.encodeSnapshot();
 }
 

@@ -14,8 +14,8 @@ export interface Archive {
 /** `ratio` is the share of the archive's uncompressed bytes that have been read. */
 export type ProgressListener = (ratio: number, fileName: string) => void;
 
-// zlib inflates the next chunk on its own thread while this one is parsed; its default of 16 kB leaves it idle.
-const INFLATE_CHUNK_BYTES = 512 * 1024;
+// The buffer lets zlib inflate on its own thread while a chunk is parsed. Larger chunks make garbage collection slower.
+const INFLATE_OPTIONS = { chunkSize: 120 * 1024, highWaterMark: 1024 * 1024 };
 
 function listEntries(zipFile: ZipFile): Promise<Map<string, Entry>> {
   const entries = new Map<string, Entry>();
@@ -32,7 +32,7 @@ async function openEntry(zipFile: ZipFile, entry: Entry): Promise<Readable> {
     zipFile.openReadStream.bind(zipFile) as never,
   );
   if (!entry.isCompressed()) return openReadStream(entry, {});
-  const inflate = createInflateRaw({ chunkSize: INFLATE_CHUNK_BYTES });
+  const inflate = createInflateRaw(INFLATE_OPTIONS);
   // `pipeline` passes an error on to `inflate`, whose reader receives it.
   return pipeline(await openReadStream(entry, { decompress: false }), inflate, () => {});
 }

@@ -21,19 +21,6 @@ export function requireNumber(column: string, value: string, min: number, max: n
   return number;
 }
 
-export function requireIndex(indexById: Map<string, number>, column: string, id: string): number {
-  const index = indexById.get(id);
-  if (index === undefined) throw new Error(`${column} "${id}" is not defined`);
-  return index;
-}
-
-/** Gives `id` the next index. */
-export function addUniqueId(indexById: Map<string, number>, column: string, id: string): number {
-  if (indexById.has(id)) throw new Error(`${column} "${id}" is defined twice`);
-  indexById.set(copyString(id), indexById.size);
-  return indexById.size - 1;
-}
-
 /** In V8 a parsed value is a slice that keeps its whole block of CSV in memory, so values that are kept are copied. */
 export function copyString(value: string): string {
   return Buffer.from(value).toString();

@@ -1,5 +1,6 @@
+import { IdTable } from './IdTable';
 import type { Archive } from './openArchive';
-import { addUniqueId, memoize, requireDate, requireNumber } from './parseValues';
+import { memoize, requireDate, requireNumber } from './parseValues';
 import { readTable } from './readTable';
 
 const WEEKDAY_COLUMNS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
@@ -16,21 +17,20 @@ const EPOCH_WEEKDAY_INDEX = 3;
 export interface CalendarTable {
   /** One flag for each day from `startDay` on. */
   calendars: Uint8Array[];
-  indexById: Map<string, number>;
+  serviceIds: IdTable;
 }
 
 /** Reads the `dayCount` days from `startDay`, in days since 1970-01-01. */
 export async function readCalendars(archive: Archive, startDay: number, dayCount: number): Promise<CalendarTable> {
-  const table: CalendarTable = { calendars: [], indexById: new Map() };
+  const table: CalendarTable = { calendars: [], serviceIds: new IdTable('service_id') };
   const parseDate = memoize((date) => requireDate('date', date));
 
-  function addCalendar(serviceId: string): number {
-    table.calendars.push(new Uint8Array(dayCount));
-    return addUniqueId(table.indexById, 'service_id', serviceId);
-  }
+  const getDayFlags = (index: number): Uint8Array => (table.calendars[index] ??= new Uint8Array(dayCount));
+
+  const getServiceIndex = memoize((serviceId) => table.serviceIds.addId(serviceId));
 
   function readWeeklyRow([serviceId, startDate, endDate, ...weekdays]: string[]): void {
-    const dayFlags = table.calendars[addCalendar(serviceId)];
+    const dayFlags = getDayFlags(table.serviceIds.addUniqueId(serviceId));
     const weekdayFlags = weekdays.map((value, index) => requireNumber(WEEKDAY_COLUMNS[index], value, 0, 1));
     const lastDay = Math.min(requireDate('end_date', endDate), startDay + dayCount - 1);
     for (let day = Math.max(requireDate('start_date', startDate), startDay); day <= lastDay; day++) {
@@ -39,7 +39,7 @@ export async function readCalendars(archive: Archive, startDay: number, dayCount
   }
 
   function readExceptionRow([serviceId, date, exceptionType]: string[]): void {
-    const dayFlags = table.calendars[table.indexById.get(serviceId) ?? addCalendar(serviceId)];
+    const dayFlags = getDayFlags(getServiceIndex(serviceId));
     const dayIndex = parseDate(date) - startDay;
     const isAdded = requireNumber('exception_type', exceptionType, SERVICE_ADDED, SERVICE_REMOVED) === SERVICE_ADDED;
     if (dayIndex >= 0 && dayIndex < dayCount) dayFlags[dayIndex] = isAdded ? 1 : 0;

@@ -1,7 +1,7 @@
 import { TRANSPORT_MODES, type TransportMode } from '../../src/domain/timetable/modes';
 import type { RouteInput } from '../snapshot/types';
+import { IdTable } from './IdTable';
 import type { Archive } from './openArchive';
-import { addUniqueId } from './parseValues';
 import { readTable } from './readTable';
 
 const ROUTES_TABLE = {
@@ -21,7 +21,7 @@ const ROUTE_TYPES: Record<TransportMode, number[]> = {
 
 export interface RouteTable {
   routes: RouteInput[];
-  indexById: Map<string, number>;
+  routeIds: IdTable;
 }
 
 function getMode(routeType: string): TransportMode {
@@ -33,9 +33,9 @@ function getMode(routeType: string): TransportMode {
 }
 
 export async function readRoutes(archive: Archive): Promise<RouteTable> {
-  const table: RouteTable = { routes: [], indexById: new Map() };
+  const table: RouteTable = { routes: [], routeIds: new IdTable('route_id') };
   await readTable(archive, ROUTES_TABLE, ([id, routeType, shortName, longName]) => {
-    addUniqueId(table.indexById, 'route_id', id);
+    table.routeIds.addUniqueId(id);
     table.routes.push({ id, line: shortName || longName, mode: getMode(routeType) });
   });
   return table;

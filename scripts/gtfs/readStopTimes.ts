@@ -1,7 +1,8 @@
 import { SECONDS_PER_MINUTE } from '../../src/services/vehicles/gtfsValues';
 import type { TripInput } from '../snapshot/types';
+import type { IdTable } from './IdTable';
 import type { Archive } from './openArchive';
-import { requireIndex, requireNumber, requireTime } from './parseValues';
+import { requireNumber, requireTime } from './parseValues';
 import { readTable, RowError } from './readTable';
 import type { TripColumns } from './readTrips';
 
@@ -12,6 +13,7 @@ const STOP_TIMES_TABLE = {
 
 interface StopTime {
   sequence: number;
+  stopId: string;
   stopIndex: number;
   arrivalMinute: number;
   departureMinute: number;
@@ -40,8 +42,8 @@ function createTrip(trips: TripColumns, { tripIndex, stopTimes }: TripGroup): Tr
     segmentMinutes.push(departureMinute - startMinute, minute - startMinute);
   }
   return {
-    routeIndex: trips.routeIndices[tripIndex],
-    calendarIndex: trips.calendarIndices[tripIndex],
+    routeIndex: trips.routeIndices.values[tripIndex],
+    calendarIndex: trips.calendarIndices.values[tripIndex],
     headsign: trips.headsigns[tripIndex],
     stopIndices: stopTimes.map(({ stopIndex }) => stopIndex),
     segmentMinutes,
@@ -53,11 +55,12 @@ function createTrip(trips: TripColumns, { tripIndex, stopTimes }: TripGroup): Tr
 export async function readStopTimes(
   archive: Archive,
   trips: TripColumns,
-  stopIndexById: Map<string, number>,
+  stopIds: IdTable,
   onTrip: (trip: TripInput) => void,
 ): Promise<void> {
-  const seenTripFlags = new Uint8Array(trips.indexById.size);
+  const seenTripFlags = new Uint8Array(trips.tripIds.size);
   let group: TripGroup | undefined;
+  let previousStopTimes: StopTime[] = [];
 
   function endGroup(): void {
     if (!group || group.stopTimes.length < 2) return;
@@ -69,7 +72,7 @@ export async function readStopTimes(
   }
 
   function startGroup(tripId: string, firstRowNumber: number): TripGroup {
-    const tripIndex = requireIndex(trips.indexById, 'trip_id', tripId);
+    const tripIndex = trips.tripIds.requireIndex(tripId);
     if (seenTripFlags[tripIndex]) throw new Error(`the rows of trip_id "${tripId}" are not grouped; sort by trip_id`);
     seenTripFlags[tripIndex] = 1;
     return { tripId, tripIndex, firstRowNumber, stopTimes: [] };
@@ -78,13 +81,19 @@ export async function readStopTimes(
   await readTable(archive, STOP_TIMES_TABLE, ([tripId, arrivalTime, departureTime, stopId, sequence], rowNumber) => {
     if (group?.tripId !== tripId) {
       endGroup();
+      previousStopTimes = group?.stopTimes ?? [];
       group = startGroup(tripId, rowNumber);
     }
+    // Consecutive trips mostly serve the same stops, and a comparison is much cheaper than a lookup.
+    const likelyStop: StopTime | undefined = previousStopTimes[group.stopTimes.length];
+    const arrivalMinute = parseMinute('arrival_time', arrivalTime || departureTime);
+    const hasOwnDeparture = departureTime !== arrivalTime && departureTime !== '';
     group.stopTimes.push({
       sequence: requireNumber('stop_sequence', sequence, 0, Number.MAX_SAFE_INTEGER),
-      stopIndex: requireIndex(stopIndexById, 'stop_id', stopId),
-      arrivalMinute: parseMinute('arrival_time', arrivalTime || departureTime),
-      departureMinute: parseMinute('departure_time', departureTime || arrivalTime),
+      stopId,
+      stopIndex: likelyStop?.stopId === stopId ? likelyStop.stopIndex : stopIds.requireIndex(stopId),
+      arrivalMinute,
+      departureMinute: hasOwnDeparture ? parseMinute('departure_time', departureTime) : arrivalMinute,
     });
   });
   endGroup();

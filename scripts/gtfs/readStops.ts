@@ -1,7 +1,8 @@
 import { getStationId } from '../../src/domain/timetable/getStationId';
 import type { StopInput } from '../snapshot/types';
+import { IdTable } from './IdTable';
 import type { Archive } from './openArchive';
-import { addUniqueId, copyString, requireNumber } from './parseValues';
+import { copyString, requireNumber } from './parseValues';
 import { readTable } from './readTable';
 
 const STOPS_TABLE = {
@@ -15,15 +16,15 @@ const IGNORED_LOCATION_TYPES = ['2', '3', '4'];
 
 export interface StopTable {
   stops: StopInput[];
-  indexById: Map<string, number>;
+  stopIds: IdTable;
 }
 
 export async function readStops(archive: Archive): Promise<StopTable> {
-  const table: StopTable = { stops: [], indexById: new Map() };
+  const table: StopTable = { stops: [], stopIds: new IdTable('stop_id') };
   await readTable(archive, STOPS_TABLE, ([id, name, lat, lon, locationType, parentStation, didok]) => {
     if (IGNORED_LOCATION_TYPES.includes(locationType)) return;
     if (name.includes('\uFFFD')) throw new Error(`stop_name "${name}" is not valid UTF-8`);
-    addUniqueId(table.indexById, 'stop_id', id);
+    table.stopIds.addUniqueId(id);
     table.stops.push({
       stationId: copyString(didok || getStationId(parentStation || id)),
       name: copyString(name),

@@ -1,6 +1,8 @@
 import { SECONDS_PER_MINUTE } from '../../src/services/vehicles/gtfsValues';
+import { IntegerList } from '../snapshot/IntegerList';
+import { IdTable } from './IdTable';
 import type { Archive } from './openArchive';
-import { addUniqueId, memoize, requireIndex, requireNumber, requireTime } from './parseValues';
+import { memoize, requireNumber, requireTime } from './parseValues';
 import { readTable } from './readTable';
 
 const TRIPS_TABLE = {
@@ -16,17 +18,17 @@ const MAX_HEADWAY_SECONDS = 86_400;
 
 /** Columns by trip index, because a year has over two million trips. */
 export interface TripColumns {
-  indexById: Map<string, number>;
-  routeIndices: number[];
-  calendarIndices: number[];
+  tripIds: IdTable;
+  routeIndices: IntegerList<Uint32Array>;
+  calendarIndices: IntegerList<Uint32Array>;
   headsigns: string[];
   /** Only for the trips of `frequencies.txt`. */
   startMinutesByIndex: Map<number, number[]>;
 }
 
-async function readFrequencies(archive: Archive, { indexById, startMinutesByIndex }: TripColumns): Promise<void> {
+async function readFrequencies(archive: Archive, { tripIds, startMinutesByIndex }: TripColumns): Promise<void> {
   await readTable(archive, FREQUENCIES_TABLE, ([tripId, startTime, endTime, headway]) => {
-    const tripIndex = requireIndex(indexById, 'trip_id', tripId);
+    const tripIndex = tripIds.requireIndex(tripId);
     const endSeconds = requireTime('end_time', endTime);
     const headwaySeconds = requireNumber('headway_secs', headway, 1, MAX_HEADWAY_SECONDS);
     const startMinutes = startMinutesByIndex.get(tripIndex) ?? [];
@@ -37,23 +39,19 @@ async function readFrequencies(archive: Archive, { indexById, startMinutesByInde
   });
 }
 
-export async function readTrips(
-  archive: Archive,
-  routeIndexById: Map<string, number>,
-  calendarIndexById: Map<string, number>,
-): Promise<TripColumns> {
+export async function readTrips(archive: Archive, routeIds: IdTable, serviceIds: IdTable): Promise<TripColumns> {
   const trips: TripColumns = {
-    indexById: new Map(),
-    routeIndices: [],
-    calendarIndices: [],
+    tripIds: new IdTable('trip_id'),
+    routeIndices: new IntegerList(Uint32Array),
+    calendarIndices: new IntegerList(Uint32Array),
     headsigns: [],
     startMinutesByIndex: new Map(),
   };
   const internHeadsign = memoize((headsign) => headsign);
   await readTable(archive, TRIPS_TABLE, ([tripId, routeId, serviceId, headsign]) => {
-    addUniqueId(trips.indexById, 'trip_id', tripId);
-    trips.routeIndices.push(requireIndex(routeIndexById, 'route_id', routeId));
-    trips.calendarIndices.push(requireIndex(calendarIndexById, 'service_id', serviceId));
+    trips.tripIds.addUniqueId(tripId);
+    trips.routeIndices.push(routeIds.requireIndex(routeId));
+    trips.calendarIndices.push(serviceIds.requireIndex(serviceId));
     trips.headsigns.push(internHeadsign(headsign));
   });
   if (archive.hasFile(FREQUENCIES_TABLE.fileName)) await readFrequencies(archive, trips);

@@ -1,11 +1,12 @@
 // This directory imports nothing from Node, because the dev entry encodes its demo network on the phone.
 import { TRANSPORT_MODES } from '../../src/domain/timetable/modes';
-import { getCalendarByteCount } from '../../src/services/vehicles/snapshot/format';
+import { getCalendarByteCount, TIME_CONTINUATION_BYTE } from '../../src/services/vehicles/snapshot/format';
 import { assertValidTrip } from './assertValidTrip';
+import { createStringPool } from './createStringPool';
 import { createTripTable } from './createTripTable';
 import { encodeStops } from './encodeStops';
-import { createSequencePool, createStringPool, getPoolColumn } from './pools';
 import { rankStations, type PatternUsage } from './rankStations';
+import { SequencePool } from './SequencePool';
 import type { NetworkInput, TripInput } from './types';
 import { writeSections } from './writeSections';
 
@@ -15,8 +16,8 @@ export interface SnapshotEncoder {
   encodeSnapshot(): Uint8Array;
 }
 
-function packCalendar(dayFlags: ArrayLike<number>, dayCount: number): { bits: Uint8Array; serviceDayCount: number } {
-  const bits = new Uint8Array(getCalendarByteCount(dayCount));
+function packCalendar(dayFlags: ArrayLike<number>, dayCount: number): { bits: number[]; serviceDayCount: number } {
+  const bits = new Array<number>(getCalendarByteCount(dayCount)).fill(0);
   let serviceDayCount = 0;
   for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
     if (!dayFlags[dayIndex]) continue;
@@ -26,15 +27,29 @@ function packCalendar(dayFlags: ArrayLike<number>, dayCount: number): { bits: Ui
   return { bits, serviceDayCount };
 }
 
+function encodeTimeSequence(segmentMinutes: number[]): number[] {
+  const bytes: number[] = [];
+  let encodedMinutes = 0;
+  for (const minutes of segmentMinutes) {
+    for (; minutes - encodedMinutes >= TIME_CONTINUATION_BYTE; encodedMinutes += TIME_CONTINUATION_BYTE) {
+      bytes.push(TIME_CONTINUATION_BYTE);
+    }
+    bytes.push(minutes - encodedMinutes);
+    encodedMinutes = minutes;
+  }
+  return bytes;
+}
+
 /** Takes trips one by one and keeps only their deduplicated parts, so a feed of any size can be streamed into it. */
 export function createSnapshotEncoder(network: NetworkInput): SnapshotEncoder {
   const { stops, routes } = network;
   const strings = createStringPool();
-  const calendarPool = createSequencePool();
-  const stopSequences = createSequencePool();
-  const timeSequences = createSequencePool();
-  const patterns = createSequencePool();
-  const profiles = createSequencePool();
+  const calendarPool = new SequencePool(Uint8Array);
+  const stopSequences = new SequencePool(Uint32Array);
+  const timeSequences = new SequencePool(Uint8Array);
+  const timeSequenceDurations: number[] = [];
+  const patterns = new SequencePool(Uint32Array);
+  const profiles = new SequencePool(Uint32Array);
   const tripTable = createTripTable();
   const patternUsages: PatternUsage[] = [];
   const calendars = network.calendars.map((dayFlags) => {
@@ -50,11 +65,13 @@ export function createSnapshotEncoder(network: NetworkInput): SnapshotEncoder {
 
     const headsignIndex = strings.addString(trip.headsign || stops[stopIndices[stopIndices.length - 1]].name);
     const patternIndex = patterns.addSequence([routeIndex, headsignIndex, stopSequences.addSequence(stopIndices)]);
-    const profileIndex = profiles.addSequence([patternIndex, timeSequences.addSequence(segmentMinutes)]);
+    const timeSequenceIndex = timeSequences.addSequence(encodeTimeSequence(segmentMinutes));
+    const profileIndex = profiles.addSequence([patternIndex, timeSequenceIndex]);
     patternUsages[patternIndex] ??= { routeIndex, stopIndices: [...stopIndices], runCount: 0 };
     patternUsages[patternIndex].runCount += serviceDayCount * startMinutes.length;
 
     const durationMinutes = segmentMinutes[segmentMinutes.length - 1];
+    timeSequenceDurations[timeSequenceIndex] = durationMinutes;
     for (const startMinute of startMinutes) {
       tripTable.addRow({ profileIndex, calendarIndex, startMinute, durationMinutes });
     }
@@ -71,16 +88,17 @@ export function createSnapshotEncoder(network: NetworkInput): SnapshotEncoder {
       routeIds,
       routeNames,
       routeModes: Uint8Array.from(routes, ({ mode }) => TRANSPORT_MODES.indexOf(mode)),
-      calendarBits: new Uint8Array(calendarPool.values),
-      stopSequenceOffsets: new Uint32Array(stopSequences.offsets),
-      stopSequences: new Uint32Array(stopSequences.values).map((stopIndex) => encodedStopIndices[stopIndex]),
-      timeSequenceOffsets: new Uint32Array(timeSequences.offsets),
-      timeSequences: new Uint16Array(timeSequences.values),
-      patternRoutes: getPoolColumn(patterns, 0),
-      patternHeadsigns: getPoolColumn(patterns, 1),
-      patternStopSequences: getPoolColumn(patterns, 2),
-      profilePatterns: getPoolColumn(profiles, 0),
-      profileTimeSequences: getPoolColumn(profiles, 1),
+      calendarBits: calendarPool.items.toArray(),
+      stopSequenceOffsets: stopSequences.offsets.toArray(),
+      stopSequences: stopSequences.items.toArray().map((stopIndex) => encodedStopIndices[stopIndex]),
+      timeSequenceOffsets: timeSequences.offsets.toArray(),
+      timeSequences: timeSequences.items.toArray(),
+      timeSequenceDurations: new Uint16Array(timeSequenceDurations),
+      patternRoutes: patterns.getColumn(0),
+      patternHeadsigns: patterns.getColumn(1),
+      patternStopSequences: patterns.getColumn(2),
+      profilePatterns: profiles.getColumn(0),
+      profileTimeSequences: profiles.getColumn(1),
     });
   }
 

@@ -5,6 +5,7 @@ import {
   TRIP_CALENDAR_SHIFT,
   type Sections,
 } from '../../src/services/vehicles/snapshot/format';
+import { IntegerList } from './IntegerList';
 
 interface TripRow {
   profileIndex: number;
@@ -21,10 +22,10 @@ export interface TripTable {
 
 export function createTripTable(): TripTable {
   // Columns instead of objects, because a year has over two million rows.
-  const profileIndices: number[] = [];
-  const calendarIndices: number[] = [];
-  const startMinutes: number[] = [];
-  const durationClasses: number[] = [];
+  const profileIndices = new IntegerList(Uint32Array);
+  const calendarIndices = new IntegerList(Uint32Array);
+  const startMinutes = new IntegerList(Uint32Array);
+  const durationClasses = new IntegerList(Uint8Array);
   let startMinuteCount = 1;
 
   function addRow({ profileIndex, calendarIndex, startMinute, durationMinutes }: TripRow): void {
@@ -41,7 +42,7 @@ export function createTripTable(): TripTable {
   function encodeRows(): ReturnType<TripTable['encodeRows']> {
     const rowCount = startMinutes.length;
     const getBucketIndex = (rowIndex: number): number =>
-      durationClasses[rowIndex] * startMinuteCount + startMinutes[rowIndex];
+      durationClasses.values[rowIndex] * startMinuteCount + startMinutes.values[rowIndex];
 
     const bucketOffsets = new Uint32Array(DURATION_LIMITS.length * startMinuteCount + 1);
     for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) bucketOffsets[getBucketIndex(rowIndex) + 1]++;
@@ -52,8 +53,9 @@ export function createTripTable(): TripTable {
     const tripBytes = new Uint8Array(rowCount);
     for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
       const tripIndex = nextTripIndices[getBucketIndex(rowIndex)]++;
-      const profileIndex = profileIndices[rowIndex];
-      tripWords[tripIndex] = (calendarIndices[rowIndex] << TRIP_CALENDAR_SHIFT) | (profileIndex >> TRIP_BYTE_BITS);
+      const profileIndex = profileIndices.values[rowIndex];
+      tripWords[tripIndex] =
+        (calendarIndices.values[rowIndex] << TRIP_CALENDAR_SHIFT) | (profileIndex >> TRIP_BYTE_BITS);
       tripBytes[tripIndex] = profileIndex % 2 ** TRIP_BYTE_BITS;
     }
     return { bucketOffsets, tripWords, tripBytes };

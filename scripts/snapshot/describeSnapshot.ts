@@ -1,7 +1,8 @@
 import type { BoundingBox } from '../../src/domain/geometry/boundingBox';
 import { TRANSPORT_MODES } from '../../src/domain/timetable/modes';
 import type { VehiclePosition } from '../../src/domain/vehicles/types';
-import { isRealtimeCurrent, joinTripUpdates } from '../../src/services/vehicles/realtime/joinTripUpdates';
+import { joinTripUpdates } from '../../src/services/vehicles/realtime/joinTripUpdates';
+import { isRealtimeCurrent } from '../../src/services/vehicles/realtime/realtimeAge';
 import { createSnapshotSource } from '../../src/services/vehicles/snapshot/createSnapshotSource';
 import { openSnapshot } from '../../src/services/vehicles/snapshot/openSnapshot';
 import { coversInstant } from '../../src/services/vehicles/snapshot/serviceDays';

@@ -1,6 +1,6 @@
 import type { Position } from '../../src/domain/geometry/position';
 import { COORDINATE_SCALE, type Sections } from '../../src/services/vehicles/snapshot/format';
-import type { StringPool } from './pools';
+import type { StringPool } from './createStringPool';
 import type { Station } from './rankStations';
 import type { StopInput } from './types';
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MINUTE_MS } from '../../../domain/time/duration';
 import type { TransportMode } from '../../../domain/timetable/modes';
 import { formatLineName } from '../../../domain/vehicles/formatLineName';
+import { raiseToAscending } from '../../../domain/vehicles/raiseToAscending';
 import { spreadZeroDurationSegments } from '../../../domain/vehicles/spreadZeroDurationSegments';
 import type { VehicleSegment } from '../../../domain/vehicles/types';
 import { parseRows } from '../../http/parseResponse';
@@ -80,8 +81,7 @@ function getPlannedStartMs(tripId: string): number {
 function createLiveTrip(rows: Row[]): LiveTrip {
   const [{ trip: tripId, name, mode: providerMode, departure }] = rows;
   const mode = MODE_BY_PROVIDER_MODE.get(providerMode) ?? 'bus';
-  let latestMs = -Infinity;
-  const timesMs = rows.flatMap((row) => [row.departure, row.arrival]).map((ms) => (latestMs = Math.max(latestMs, ms)));
+  const timesMs = raiseToAscending(rows.flatMap((row) => [row.departure, row.arrival]));
   spreadZeroDurationSegments(timesMs);
   return {
     tripId,

@@ -1,50 +1,74 @@
 import { SECOND_MS } from '../../../domain/time/duration';
 import { spreadZeroDurationSegments } from '../../../domain/vehicles/spreadZeroDurationSegments';
-import type { TripRun } from '../snapshot/TripRun';
-import { STOP_RELATIONSHIP, type StopTimeEvent, type StopTimeUpdate } from './types';
+import { getArrivalOffsetMs, getDepartureOffsetMs, type TripRun } from '../snapshot/TripRun';
+import type { UpdateWindow } from './readUpdateWindow';
+import { STOP_RELATIONSHIP } from './types';
 
-function getEventDelaySeconds({ delaySeconds, epochSeconds }: StopTimeEvent, plannedMs: number): number | null {
-  return delaySeconds ?? (epochSeconds === null ? null : epochSeconds - plannedMs / SECOND_MS);
+function getDelaySeconds(epochSeconds: number, plannedMs: number): number {
+  return Math.round(epochSeconds - plannedMs / SECOND_MS);
 }
 
 /**
- * `plannedRun` with the update of each stop applied: a delay carries forward until the next one, and skipped stops are
+ * The window of `plannedRun` with its updates applied: a delay carries forward until the next one, and skipped stops are
  * left out. Null when fewer than two stops remain.
  */
-export function applyDelays(plannedRun: TripRun, updates: (StopTimeUpdate | undefined)[]): TripRun | null {
-  const { timesMs: plannedTimesMs, stopIndices: plannedStopIndices } = plannedRun;
+export function applyDelays(
+  plannedRun: TripRun,
+  { firstPosition, lastPosition, updateByPosition }: UpdateWindow,
+): TripRun | null {
+  const { tripId, mode, lineStringIndex, directionStringIndex, baseMs } = plannedRun;
   const { skipped, noData } = STOP_RELATIONSHIP;
-  const stopCount = plannedStopIndices.length;
   const stopIndices: number[] = [];
-  const timesMs: number[] = [];
+  const offsetsMs: number[] = [];
   const delaysSeconds: (number | null)[] = [];
   let delaySeconds: number | null = null;
-  // A shrinking delay can put an event before its predecessor.
-  let latestMs = 0;
+  let departureMs = 0;
 
-  for (let position = 0; position < stopCount; position++) {
-    const update = updates[position];
-    if (update?.relationship === skipped) continue;
-    if (update?.relationship === noData) delaySeconds = null;
-    const plannedArrivalMs = plannedTimesMs[position === 0 ? 0 : 2 * position - 1];
-    const plannedDepartureMs = position === stopCount - 1 ? plannedArrivalMs : plannedTimesMs[2 * position];
-
-    if (update?.arrival) delaySeconds = getEventDelaySeconds(update.arrival, plannedArrivalMs) ?? delaySeconds;
-    if (stopIndices.length > 0) {
-      latestMs = Math.max(latestMs, plannedArrivalMs + (delaySeconds ?? 0) * SECOND_MS);
-      timesMs.push(latestMs);
+  for (let position = firstPosition; position <= lastPosition; position++) {
+    const plannedArrivalMs = getArrivalOffsetMs(plannedRun, position);
+    const plannedDepartureMs = getDepartureOffsetMs(plannedRun, position);
+    const update = updateByPosition[position];
+    let arrivalDelaySeconds: number | null = delaySeconds;
+    if (update) {
+      if (update.relationship === skipped) continue;
+      const { arrivalEpochSeconds: arrival, departureEpochSeconds: departure } = update;
+      const carriedSeconds: number | null = update.relationship === noData ? null : delaySeconds;
+      arrivalDelaySeconds =
+        update.arrivalDelaySeconds ?? (arrival ? getDelaySeconds(arrival, baseMs + plannedArrivalMs) : carriedSeconds);
+      delaySeconds =
+        update.departureDelaySeconds ??
+        (departure ? getDelaySeconds(departure, baseMs + plannedDepartureMs) : arrivalDelaySeconds);
     }
-    const arrivalDelaySeconds: number | null = delaySeconds;
-    if (update?.departure) delaySeconds = getEventDelaySeconds(update.departure, plannedDepartureMs) ?? delaySeconds;
-    if (stopIndices.length > 0) delaysSeconds.push(arrivalDelaySeconds ?? delaySeconds);
-    latestMs = Math.max(latestMs, plannedDepartureMs + (delaySeconds ?? 0) * SECOND_MS);
-    timesMs.push(latestMs);
-    stopIndices.push(plannedStopIndices[position]);
+
+    const previousDepartureMs = departureMs;
+    departureMs = plannedDepartureMs + (delaySeconds ?? 0) * SECOND_MS;
+    stopIndices.push(plannedRun.stopIndices[position]);
+    if (stopIndices.length === 1) {
+      offsetsMs.push(departureMs);
+      continue;
+    }
+    // A shrinking delay can put an event before its predecessor.
+    let arrivalMs = plannedArrivalMs + (arrivalDelaySeconds ?? 0) * SECOND_MS;
+    if (arrivalMs < previousDepartureMs) arrivalMs = previousDepartureMs;
+    if (departureMs < arrivalMs) departureMs = arrivalMs;
+    offsetsMs.push(arrivalMs, departureMs);
+    delaysSeconds.push(arrivalDelaySeconds ?? delaySeconds);
   }
   if (stopIndices.length < 2) return null;
 
   // The last stop has no departure.
-  timesMs.pop();
-  spreadZeroDurationSegments(timesMs);
-  return { ...plannedRun, stopIndices, timesMs, delaysSeconds };
+  offsetsMs.pop();
+  spreadZeroDurationSegments(offsetsMs);
+  const measuredPosition = null;
+  return {
+    tripId,
+    mode,
+    lineStringIndex,
+    directionStringIndex,
+    stopIndices,
+    baseMs,
+    offsetsMs,
+    delaysSeconds,
+    measuredPosition,
+  };
 }

@@ -1,5 +1,6 @@
 import { PbfReader } from 'pbf';
-import { readEntity, readHeaderTimestamp, readStopTimeUpdates } from './readMessages';
+import { readEntity, readHeaderTimestamp } from './readMessages';
+import { listUpdateOffsets, readStopTimeUpdate } from './readStopTimeUpdate';
 import type { FeedReader } from './types';
 
 const FEED_MESSAGE = { header: 1, entity: 2 };
@@ -23,10 +24,11 @@ export function createFeedReader(bytes: Uint8Array): FeedReader {
       return readHeaderTimestamp(headerPbf);
     },
     readNextEntity: () => (seekField(entityPbf, FEED_MESSAGE.entity) ? readEntity(entityPbf) : null),
-    readStopTimeUpdates: (tripUpdate) => readStopTimeUpdates(randomAccessPbf, tripUpdate),
-    readStopId({ stopIdOffset }) {
-      if (stopIdOffset === null) return '';
-      randomAccessPbf.pos = stopIdOffset;
+    listUpdateOffsets: (tripUpdate) => listUpdateOffsets(randomAccessPbf, tripUpdate),
+    readStopTimeUpdate: (updateOffset) => readStopTimeUpdate(randomAccessPbf, updateOffset),
+    readString(offset) {
+      if (offset === null) return '';
+      randomAccessPbf.pos = offset;
       return randomAccessPbf.readString();
     },
   };

@@ -1,4 +1,4 @@
-const TIME_SLICE_MS = 16;
+const TIME_SLICE_MS = 20;
 
 /** Splits long work on the JavaScript thread, so that touches and marker movement continue during it. */
 export interface TimeSlicer {

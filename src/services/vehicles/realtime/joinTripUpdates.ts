@@ -1,18 +1,16 @@
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time/duration';
 import type { Snapshot } from '../snapshot/openSnapshot';
 import { createPlannedRun, type TripRun } from '../snapshot/TripRun';
-import type { DatedTrip } from '../snapshot/trips';
+import { getDurationMinutes, getStartMs, type DatedTrip } from '../snapshot/trips';
 import { applyDelays } from './applyDelays';
 import { createAddedRun, type AddedRun } from './createAddedRun';
 import { createFeedReader } from './createFeedReader';
-import { createTimeSlicer } from './createTimeSlicer';
+import { createTimeSlicer, type TimeSlicer } from './createTimeSlicer';
 import { createTripIndex } from './createTripIndex';
-import { alignUpdates, matchTrip, type JoinContext } from './matchTrips';
-import { TRIP_RELATIONSHIP, type MeasuredVehicle, type TripUpdate } from './types';
-
-const REALTIME_MAX_AGE_MS = 5 * MINUTE_MS;
-/** A trip that starts later cannot be underway before the data expires, even when it leaves two minutes early. */
-const START_HORIZON_MS = REALTIME_MAX_AGE_MS + 2 * MINUTE_MS;
+import { matchTrip, type JoinContext } from './matchTrip';
+import { readUpdateWindow } from './readUpdateWindow';
+import { HORIZON_MS } from './realtimeAge';
+import { TRIP_RELATIONSHIP, type MeasuredVehicle, type TripDescriptor, type TripUpdate } from './types';
 
 export interface RealtimeState {
   /** When the provider created the data, in epoch milliseconds. */
@@ -20,61 +18,63 @@ export interface RealtimeState {
   /** Replaces the planned run with the same `DatedTrip.key`; null removes it. */
   runByKey: Map<number, TripRun | null>;
   addedRunById: Map<string, AddedRun>;
-  /** Counts of the updates that refer to scheduled trips. */
+  /** Counts of the updates for scheduled trips that start before the horizon. */
   updateCount: number;
   matchedUpdateCount: number;
 }
 
 interface Join extends JoinContext {
   state: RealtimeState;
-  /** By the feed's own trip ids, which its measured positions refer to. */
-  runByFeedTripId: Map<string, TripRun>;
+  /** The runs with their descriptors, whose trip ids the feed's measured positions refer to. */
+  updatedRuns: { descriptor: TripDescriptor; run: TripRun }[];
 }
 
-export function isRealtimeCurrent(updatedAtMs: number, nowMs: number): boolean {
-  return nowMs - updatedAtMs <= REALTIME_MAX_AGE_MS;
+/** The feed keeps a trip for a while after its end. Its last update shows that without decoding the others. */
+function hasEnded({ snapshot, reader, updatedAtMs }: Join, trip: DatedTrip, updateOffsets: number[]): boolean {
+  const plannedEndMs = getStartMs(trip) + getDurationMinutes(snapshot, trip.profileIndex) * MINUTE_MS;
+  if (plannedEndMs > updatedAtMs || updateOffsets.length === 0) return false;
+  const lastUpdate = reader.readStopTimeUpdate(updateOffsets[updateOffsets.length - 1]);
+  const delaySeconds = lastUpdate.departureDelaySeconds ?? lastUpdate.arrivalDelaySeconds;
+  return delaySeconds !== null && plannedEndMs + delaySeconds * SECOND_MS <= updatedAtMs;
 }
 
-function isBeyondHorizon({ state }: Join, { day, startMinute }: DatedTrip): boolean {
-  return day.startMs + startMinute * MINUTE_MS > state.updatedAtMs + START_HORIZON_MS;
-}
-
-function joinScheduledTrip(join: Join, tripUpdate: TripUpdate): void {
+function joinScheduledTrip(join: Join, descriptor: TripDescriptor, updateOffsets: number[]): TripRun | null {
   const { state, snapshot, reader } = join;
-  const { relationship, tripId } = tripUpdate.trip;
-  const trip = matchTrip(join, tripUpdate.trip, tripUpdate.firstStopTimeUpdate);
+  const firstUpdate = updateOffsets.length > 0 ? reader.readStopTimeUpdate(updateOffsets[0]) : null;
+  const trip = matchTrip(join, descriptor, firstUpdate);
   state.updateCount++;
-  if (trip === null) return;
+  if (trip === null) return null;
   state.matchedUpdateCount++;
-  if (isBeyondHorizon(join, trip)) return;
 
+  const { relationship } = descriptor;
   const isCancelled = relationship === TRIP_RELATIONSHIP.cancelled || relationship === TRIP_RELATIONSHIP.deleted;
-  const plannedRun = isCancelled ? null : createPlannedRun(snapshot, trip);
-  const run =
-    plannedRun &&
-    applyDelays(plannedRun, alignUpdates(join, plannedRun.stopIndices, reader.readStopTimeUpdates(tripUpdate)));
+  const plannedRun = isCancelled || hasEnded(join, trip, updateOffsets) ? null : createPlannedRun(snapshot, trip);
+  const run = plannedRun && applyDelays(plannedRun, readUpdateWindow(join, plannedRun, updateOffsets));
   state.runByKey.set(trip.key, run);
-  if (run) join.runByFeedTripId.set(tripId, run);
+  return run;
+}
+
+function joinAddedTrip(join: Join, descriptor: TripDescriptor, updateOffsets: number[]): TripRun | null {
+  const addedRun = createAddedRun(join, descriptor, updateOffsets.map(join.reader.readStopTimeUpdate));
+  if (addedRun) join.state.addedRunById.set(addedRun.run.tripId, addedRun);
+  return addedRun && addedRun.run;
 }
 
 function joinTripUpdate(join: Join, tripUpdate: TripUpdate): void {
-  const { relationship, tripId } = tripUpdate.trip;
-  if (relationship !== TRIP_RELATIONSHIP.added && relationship !== TRIP_RELATIONSHIP.new) {
-    joinScheduledTrip(join, tripUpdate);
-    return;
-  }
-  const addedRun = createAddedRun(join, tripUpdate);
-  if (addedRun === null) return;
-  join.state.addedRunById.set(addedRun.run.tripId, addedRun);
-  join.runByFeedTripId.set(tripId, addedRun.run);
+  const { trip: descriptor } = tripUpdate;
+  // The feed lists trips up to three hours ahead.
+  const { startMs } = join.tripIndex.getStart(descriptor);
+  if (startMs !== null && startMs > join.updatedAtMs + HORIZON_MS) return;
+
+  const isAdded =
+    descriptor.relationship === TRIP_RELATIONSHIP.added || descriptor.relationship === TRIP_RELATIONSHIP.new;
+  const joinTrip = isAdded ? joinAddedTrip : joinScheduledTrip;
+  const run = joinTrip(join, descriptor, join.reader.listUpdateOffsets(tripUpdate));
+  if (run) join.updatedRuns.push({ descriptor, run });
 }
 
+/** For a vehicle whose trip id no update has. */
 function joinMeasuredVehicle(join: Join, { trip: descriptor, position }: MeasuredVehicle): void {
-  const updatedRun = descriptor.tripId === '' ? undefined : join.runByFeedTripId.get(descriptor.tripId);
-  if (updatedRun) {
-    updatedRun.measuredPosition = position;
-    return;
-  }
   const trip = matchTrip(join, descriptor, null);
   if (trip === null) return;
   const { runByKey } = join.state;
@@ -82,18 +82,33 @@ function joinMeasuredVehicle(join: Join, { trip: descriptor, position }: Measure
   if (run) runByKey.set(trip.key, { ...run, measuredPosition: position });
 }
 
+async function joinMeasuredVehicles(join: Join, vehicles: MeasuredVehicle[], timeSlicer: TimeSlicer): Promise<void> {
+  const runByFeedTripId = new Map<string, TripRun>();
+  for (const { descriptor, run } of join.updatedRuns) {
+    if (descriptor.tripIdOffset !== null) runByFeedTripId.set(join.reader.readString(descriptor.tripIdOffset), run);
+    if (timeSlicer.isSliceOver()) await timeSlicer.yieldToUi();
+  }
+  for (const vehicle of vehicles) {
+    const updatedRun = runByFeedTripId.get(join.reader.readString(vehicle.trip.tripIdOffset));
+    if (updatedRun) updatedRun.measuredPosition = vehicle.position;
+    else joinMeasuredVehicle(join, vehicle);
+    if (timeSlicer.isSliceOver()) await timeSlicer.yieldToUi();
+  }
+}
+
 /** Decodes a GTFS-RT feed and applies it to the snapshot's trips, in time slices. Rejects when `bytes` is malformed. */
 export async function joinTripUpdates(snapshot: Snapshot, bytes: Uint8Array, nowMs: number): Promise<RealtimeState> {
   const timeSlicer = createTimeSlicer();
   const reader = createFeedReader(bytes);
+  const updatedAtMs = Math.min(nowMs, (reader.readTimestamp() || Infinity) * SECOND_MS);
   const state: RealtimeState = {
-    updatedAtMs: Math.min(nowMs, (reader.readTimestamp() || Infinity) * SECOND_MS),
+    updatedAtMs,
     runByKey: new Map(),
     addedRunById: new Map(),
     updateCount: 0,
     matchedUpdateCount: 0,
   };
-  const join: Join = { snapshot, reader, tripIndex: createTripIndex(snapshot), state, runByFeedTripId: new Map() };
+  const join: Join = { snapshot, reader, tripIndex: createTripIndex(snapshot), updatedAtMs, state, updatedRuns: [] };
 
   const measuredVehicles: MeasuredVehicle[] = [];
   for (let entity = reader.readNextEntity(); entity; entity = reader.readNextEntity()) {
@@ -101,10 +116,7 @@ export async function joinTripUpdates(snapshot: Snapshot, bytes: Uint8Array, now
     if (entity.vehicle) measuredVehicles.push(entity.vehicle);
     if (timeSlicer.isSliceOver()) await timeSlicer.yieldToUi();
   }
-  for (const vehicle of measuredVehicles) {
-    joinMeasuredVehicle(join, vehicle);
-    if (timeSlicer.isSliceOver()) await timeSlicer.yieldToUi();
-  }
+  if (measuredVehicles.length > 0) await joinMeasuredVehicles(join, measuredVehicles, timeSlicer);
   for (const { repeatedTrip } of state.addedRunById.values()) {
     if (repeatedTrip) state.runByKey.set(repeatedTrip.key, null);
   }

@@ -1,4 +1,5 @@
 // The parts of gtfs-realtime.proto that the app reads. An absent number is null, an absent string is empty.
+// An `…Offset` is the position of a value in the feed's bytes, for `FeedReader`.
 import type { Position } from '../../../domain/geometry/position';
 
 export const TRIP_RELATIONSHIP = { scheduled: 0, added: 1, cancelled: 3, deleted: 7, new: 8 };
@@ -6,31 +7,26 @@ export const TRIP_RELATIONSHIP = { scheduled: 0, added: 1, cancelled: 3, deleted
 export const STOP_RELATIONSHIP = { scheduled: 0, skipped: 1, noData: 2 };
 
 export interface TripDescriptor {
-  tripId: string;
-  routeId: string;
+  tripIdOffset: number | null;
+  routeIdOffset: number | null;
   startTime: string;
   startDate: string;
   relationship: number;
 }
 
-export interface StopTimeEvent {
-  delaySeconds: number | null;
-  epochSeconds: number | null;
-}
-
 export interface StopTimeUpdate {
   stopSequence: number | null;
-  /** Where the `stop_id` is in the feed's bytes. Most are never read, and decoding them would dominate the run time. */
   stopIdOffset: number | null;
-  arrival: StopTimeEvent | null;
-  departure: StopTimeEvent | null;
   relationship: number;
+  arrivalDelaySeconds: number | null;
+  arrivalEpochSeconds: number | null;
+  departureDelaySeconds: number | null;
+  departureEpochSeconds: number | null;
 }
 
 export interface TripUpdate {
   trip: TripDescriptor;
-  firstStopTimeUpdate: StopTimeUpdate | null;
-  /** The byte range of the message, for `readStopTimeUpdates`. */
+  /** The byte range of the message. */
   startOffset: number;
   endOffset: number;
 }
@@ -51,6 +47,8 @@ export interface FeedReader {
   readTimestamp(): number | null;
   /** Null after the last entity. */
   readNextEntity(): FeedEntity | null;
-  readStopTimeUpdates(tripUpdate: TripUpdate): StopTimeUpdate[];
-  readStopId(update: StopTimeUpdate): string;
+  listUpdateOffsets(tripUpdate: TripUpdate): number[];
+  readStopTimeUpdate(updateOffset: number): StopTimeUpdate;
+  /** Ids are decoded on demand: most are never needed, and they would dominate the run time. Empty for null. */
+  readString(offset: number | null): string;
 }

@@ -16,13 +16,13 @@ export interface VehicleContext {
 }
 
 function createSegments({ snapshot, nowMs }: VehicleContext, run: TripRun, firstIndex: number): VehicleSegment[] {
-  const { stopIndices, timesMs, measuredPosition } = run;
+  const { stopIndices, baseMs, offsetsMs, measuredPosition } = run;
   const segments: VehicleSegment[] = [];
   for (let index = firstIndex; index < stopIndices.length - 1; index++) {
     const toStopIndex = stopIndices[index + 1];
     segments.push({
-      departureMs: timesMs[2 * index],
-      arrivalMs: timesMs[2 * index + 1],
+      departureMs: baseMs + offsetsMs[2 * index],
+      arrivalMs: baseMs + offsetsMs[2 * index + 1],
       path: [getStopPosition(snapshot, stopIndices[index]), getStopPosition(snapshot, toStopIndex)],
       toStopId: getStopId(snapshot, toStopIndex),
       toStopName: getStopName(snapshot, toStopIndex),

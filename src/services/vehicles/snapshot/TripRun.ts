@@ -3,7 +3,14 @@ import { TRANSPORT_MODES, type TransportMode } from '../../../domain/timetable/m
 import { spreadZeroDurationSegments } from '../../../domain/vehicles/spreadZeroDurationSegments';
 import type { Snapshot } from './openSnapshot';
 import { getServiceDay } from './serviceDays';
-import { getPlannedTimesMs, getRouteIndex, getStopIndices, listTripsStartingAt, type DatedTrip } from './trips';
+import {
+  getPlannedOffsetsMs,
+  getRouteIndex,
+  getStartMs,
+  getStopIndices,
+  listTripsStartingAt,
+  type DatedTrip,
+} from './trips';
 
 /** One vehicle's journey over the snapshot's stops, as planned or with realtime data applied. */
 export interface TripRun {
@@ -11,16 +18,28 @@ export interface TripRun {
   mode: TransportMode;
   lineStringIndex: number;
   directionStringIndex: number;
-  /** The stops that are served. */
+  /** The stops that are served. With realtime data, only those around the vehicle. */
   stopIndices: Uint32Array | number[];
-  /** The expected departure and arrival of each segment, in ascending epoch milliseconds. */
-  timesMs: number[];
+  /** The instant that `offsetsMs` count from, in epoch milliseconds. */
+  baseMs: number;
+  /** The expected departure and arrival of each segment, in ascending milliseconds after `baseMs`. */
+  offsetsMs: number[];
   /** The delay at the arrival of each segment. Null, or a null element, without realtime data. */
   delaysSeconds: (number | null)[] | null;
   measuredPosition: Position | null;
 }
 
 export const SCHEDULED_TRIP_ID_PREFIX = 'scheduled:';
+
+/** `position` is an index into `stopIndices`. At the first stop this is the departure. */
+export function getArrivalOffsetMs({ offsetsMs }: TripRun, position: number): number {
+  return offsetsMs[position === 0 ? 0 : 2 * position - 1];
+}
+
+/** At the last stop this is the arrival. */
+export function getDepartureOffsetMs({ offsetsMs }: TripRun, position: number): number {
+  return offsetsMs[2 * position === offsetsMs.length ? 2 * position - 1 : 2 * position];
+}
 
 function areStopsInBounds(stopIndices: Uint32Array, stopCount: number): boolean {
   for (let index = stopIndices.length - 1; index >= 0; index--) {
@@ -34,18 +53,19 @@ export function createPlannedRun(snapshot: Snapshot, trip: DatedTrip): TripRun |
   const routeIndex = getRouteIndex(snapshot, trip);
   const mode = TRANSPORT_MODES[snapshot.routeModes[routeIndex]];
   const stopIndices = getStopIndices(snapshot, trip);
-  const timesMs = getPlannedTimesMs(snapshot, trip);
-  const hasTimeForEachStop = timesMs.length > 0 && timesMs.length === 2 * (stopIndices.length - 1);
+  const offsetsMs = getPlannedOffsetsMs(snapshot, trip);
+  const hasTimeForEachStop = offsetsMs.length > 0 && offsetsMs.length === 2 * (stopIndices.length - 1);
   if (!mode || !hasTimeForEachStop || !areStopsInBounds(stopIndices, snapshot.stopLats.length)) return null;
 
-  spreadZeroDurationSegments(timesMs);
+  spreadZeroDurationSegments(offsetsMs);
   return {
     tripId: `${SCHEDULED_TRIP_ID_PREFIX}${trip.key}:${trip.startMinute}`,
     mode,
     lineStringIndex: snapshot.routeNames[routeIndex],
     directionStringIndex: snapshot.patternHeadsigns[snapshot.profilePatterns[trip.profileIndex]],
     stopIndices,
-    timesMs,
+    baseMs: getStartMs(trip),
+    offsetsMs,
     delaysSeconds: null,
     measuredPosition: null,
   };

@@ -6,21 +6,26 @@ import { listTripsUnderway } from './trips';
 /** The runs that are underway by the timetable, by `DatedTrip.key`. */
 export type GetPlannedRuns = (nowMs: number) => ReadonlyMap<number, TripRun>;
 
-/** Scans the snapshot once a minute, and builds only the runs that have started since the previous scan. */
+/** Runs start and end at whole minutes, so the snapshot is only scanned for the minutes since the previous call. */
 export function createPlannedRunCache(snapshot: Snapshot): GetPlannedRuns {
-  let scannedMinute: number | null = null;
-  let runByKey = new Map<number, TripRun>();
+  const runByKey = new Map<number, TripRun>();
+  let scannedMinute = -Infinity;
 
   return (nowMs) => {
     const minute = Math.floor(nowMs / MINUTE_MS);
     if (minute === scannedMinute) return runByKey;
-    const previousRunByKey = runByKey;
-    runByKey = new Map();
-    scannedMinute = minute;
-    for (const trip of listTripsUnderway(snapshot, nowMs)) {
-      const run = previousRunByKey.get(trip.key) ?? createPlannedRun(snapshot, trip);
+    if (minute < scannedMinute) {
+      runByKey.clear();
+      scannedMinute = -Infinity;
+    }
+    runByKey.forEach(({ baseMs, offsetsMs }, key) => {
+      if (nowMs - baseMs >= offsetsMs[offsetsMs.length - 1]) runByKey.delete(key);
+    });
+    for (const trip of listTripsUnderway(snapshot, nowMs, minute - scannedMinute)) {
+      const run = createPlannedRun(snapshot, trip);
       if (run) runByKey.set(trip.key, run);
     }
+    scannedMinute = minute;
     return runByKey;
   };
 }

@@ -3,13 +3,13 @@ import type { Snapshot } from './openSnapshot';
 import { getStopId, getStopName, getStopPosition } from './stations';
 import type { TripRun } from './TripRun';
 
-/** `plannedTimesMs` has the layout of `run.timesMs`. The snapshot has no track geometry, so the path joins the stops. */
-export function createRoute(snapshot: Snapshot, run: TripRun, plannedTimesMs: number[]): VehicleRoute {
+/** `plannedOffsetsMs` has the layout of `run.offsetsMs`. The snapshot has no track geometry, so the path joins the stops. */
+export function createRoute(snapshot: Snapshot, run: TripRun, plannedOffsetsMs: number[]): VehicleRoute {
   const stops = Array.from(run.stopIndices, (stopIndex, index) => ({
     stopId: getStopId(snapshot, stopIndex),
     name: getStopName(snapshot, stopIndex),
     ...getStopPosition(snapshot, stopIndex),
-    planned: new Date(plannedTimesMs[Math.min(2 * index, plannedTimesMs.length - 1)]).toISOString(),
+    planned: new Date(run.baseMs + plannedOffsetsMs[Math.min(2 * index, plannedOffsetsMs.length - 1)]).toISOString(),
   }));
   return {
     direction: snapshot.getString(run.directionStringIndex),

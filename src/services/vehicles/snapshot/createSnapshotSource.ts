@@ -6,7 +6,7 @@ import { createRoute } from './createRoute';
 import { locateRuns } from './locateRuns';
 import type { Snapshot } from './openSnapshot';
 import { createPlannedRun, findTripById, type TripRun } from './TripRun';
-import { getPlannedTimesMs } from './trips';
+import { getPlannedOffsetsMs } from './trips';
 
 /** Vehicles by the snapshot's timetable, with `realtime` applied when it is not null. */
 export interface SnapshotSource {
@@ -36,10 +36,10 @@ export function createSnapshotSource(snapshot: Snapshot): SnapshotSource {
     getVehicles: (box, nowMs, realtime) => locateRuns(snapshot, mergeRuns(getPlannedRuns(nowMs), realtime), box, nowMs),
     getRoute(tripId, realtime) {
       const addedRun = realtime?.addedRunById.get(tripId);
-      if (addedRun) return createRoute(snapshot, addedRun.run, addedRun.plannedTimesMs);
+      if (addedRun) return createRoute(snapshot, addedRun.run, addedRun.plannedOffsetsMs);
       const trip = findTripById(snapshot, tripId);
       const run = trip && createPlannedRun(snapshot, trip);
-      return trip && run && createRoute(snapshot, run, getPlannedTimesMs(snapshot, trip));
+      return trip && run && createRoute(snapshot, run, getPlannedOffsetsMs(snapshot, trip));
     },
   };
 }

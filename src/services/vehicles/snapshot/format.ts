@@ -13,6 +13,9 @@ export const TRIP_PROFILE_MASK = 2 ** TRIP_CALENDAR_SHIFT - 1;
 export const TRIP_BYTE_BITS = 8;
 export const MAX_TRIP_REFERENCE_COUNT = 2 ** 20;
 
+/** `timeSequences` holds the minutes from one event to the next. This byte adds its value to the following one. */
+export const TIME_CONTINUATION_BYTE = 255;
+
 /** The longest trip of each duration class, in minutes. */
 export const DURATION_LIMITS = [8, 16, 32, 64, 128, 256, 1024, 8192];
 
@@ -34,7 +37,8 @@ export const SECTION_TYPES = {
   stopSequenceOffsets: Uint32Array,
   stopSequences: Uint32Array,
   timeSequenceOffsets: Uint32Array,
-  timeSequences: Uint16Array,
+  timeSequences: Uint8Array,
+  timeSequenceDurations: Uint16Array,
   patternRoutes: Uint32Array,
   patternHeadsigns: Uint32Array,
   patternStopSequences: Uint32Array,
@@ -66,11 +70,11 @@ export const HEADER = {
 
 export const HEADER_WORD_COUNT = HEADER.checksum + 1;
 
-/** FNV-1a over 32-bit words. */
+/** FNV-1a over 32-bit words, with the high bits folded into the low ones. */
 export function hashWords(words: ArrayLike<number>): number {
   let hash = 0x811c9dc5;
   for (let index = 0; index < words.length; index++) hash = Math.imul(hash ^ words[index], 0x01000193);
-  return hash >>> 0;
+  return (hash ^ (hash >>> 16)) >>> 0;
 }
 
 export function getCalendarByteCount(dayCount: number): number {

@@ -17,15 +17,16 @@ export function locateRuns(snapshot: Snapshot, runs: TripRun[], box: BoundingBox
   const vehicles: VehiclePosition[] = [];
   for (let runIndex = 0; runIndex < runs.length; runIndex++) {
     const run = runs[runIndex];
-    const { timesMs, stopIndices, measuredPosition } = run;
-    if (nowMs < timesMs[0] || nowMs >= timesMs[timesMs.length - 1]) continue;
+    const { offsetsMs, stopIndices, measuredPosition } = run;
+    const elapsedMs = nowMs - run.baseMs;
+    if (elapsedMs < offsetsMs[0] || elapsedMs >= offsetsMs[offsetsMs.length - 1]) continue;
 
     let arrivalIndex = 1;
-    while (timesMs[arrivalIndex] <= nowMs) arrivalIndex += 2;
+    while (offsetsMs[arrivalIndex] <= elapsedMs) arrivalIndex += 2;
     const segmentIndex = arrivalIndex >> 1;
     const from = stopIndices[segmentIndex];
     const to = stopIndices[segmentIndex + 1];
-    const progress = getSegmentProgress(timesMs[arrivalIndex - 1], timesMs[arrivalIndex], nowMs);
+    const progress = getSegmentProgress(offsetsMs[arrivalIndex - 1], offsetsMs[arrivalIndex], elapsedMs);
     const lat =
       measuredPosition?.lat ?? (stopLats[from] + (stopLats[to] - stopLats[from]) * progress) / COORDINATE_SCALE;
     const lon =

@@ -1,5 +1,11 @@
 import { MINUTE_MS, MINUTES_PER_DAY } from '../../../domain/time/duration';
-import { DURATION_LIMITS, TRIP_BYTE_BITS, TRIP_CALENDAR_SHIFT, TRIP_PROFILE_MASK } from './format';
+import {
+  DURATION_LIMITS,
+  TIME_CONTINUATION_BYTE,
+  TRIP_BYTE_BITS,
+  TRIP_CALENDAR_SHIFT,
+  TRIP_PROFILE_MASK,
+} from './format';
 import type { Snapshot } from './openSnapshot';
 import { getDayIndex, getServiceDay, type ServiceDay } from './serviceDays';
 
@@ -48,6 +54,10 @@ function createDatedTrip(
   return { key: day.index * snapshot.tripWords.length + tripIndex, day, startMinute, profileIndex };
 }
 
+export function getDurationMinutes(snapshot: Snapshot, profileIndex: number): number {
+  return snapshot.timeSequenceDurations[snapshot.profileTimeSequences[profileIndex]];
+}
+
 export function listTripsStartingAt(snapshot: Snapshot, day: ServiceDay, minute: number): DatedTrip[] {
   const trips: DatedTrip[] = [];
   DURATION_LIMITS.forEach((_, durationClass) => {
@@ -58,11 +68,10 @@ export function listTripsStartingAt(snapshot: Snapshot, day: ServiceDay, minute:
   return trips;
 }
 
-/** The trips with first departure <= `nowMs` < last arrival by the timetable. The result changes at whole minutes. */
-export function listTripsUnderway(snapshot: Snapshot, nowMs: number): DatedTrip[] {
-  const { profileTimeSequences, timeSequenceOffsets, timeSequences, startMinuteCount } = snapshot;
+/** The trips with first departure <= `nowMs` < last arrival by the timetable that started in the last `minuteCount`. */
+export function listTripsUnderway(snapshot: Snapshot, nowMs: number, minuteCount: number): DatedTrip[] {
   const todayIndex = getDayIndex(snapshot, nowMs);
-  const pastDayCount = Math.ceil((startMinuteCount + Math.max(...DURATION_LIMITS)) / MINUTES_PER_DAY);
+  const pastDayCount = Math.ceil((snapshot.startMinuteCount + Math.max(...DURATION_LIMITS)) / MINUTES_PER_DAY);
   const trips: DatedTrip[] = [];
   // The day on which DST starts counts from 23:00 of the day before, so tomorrow is included.
   for (let dayIndex = todayIndex - pastDayCount; dayIndex <= todayIndex + 1; dayIndex++) {
@@ -70,13 +79,12 @@ export function listTripsUnderway(snapshot: Snapshot, nowMs: number): DatedTrip[
     if (day === null) continue;
     const minute = Math.floor((nowMs - day.startMs) / MINUTE_MS);
     const addIfUnderway = (tripIndex: number, startMinute: number, profileIndex: number): void => {
-      const durationMinutes = timeSequences[timeSequenceOffsets[profileTimeSequences[profileIndex] + 1] - 1];
-      if (minute < startMinute + durationMinutes) {
+      if (minute < startMinute + getDurationMinutes(snapshot, profileIndex)) {
         trips.push(createDatedTrip(snapshot, day, tripIndex, startMinute, profileIndex));
       }
     };
     DURATION_LIMITS.forEach((limit, durationClass) => {
-      scanBuckets(snapshot, day, durationClass, [minute - limit + 1, minute], addIfUnderway);
+      scanBuckets(snapshot, day, durationClass, [minute - Math.min(limit, minuteCount) + 1, minute], addIfUnderway);
     });
   }
   return trips;
@@ -92,15 +100,21 @@ export function getStopIndices(snapshot: Snapshot, { profileIndex }: DatedTrip):
   return snapshot.stopSequences.subarray(offsets[sequenceIndex], offsets[sequenceIndex + 1] ?? 0);
 }
 
-/** The planned departure and arrival of each segment, in epoch milliseconds. */
-export function getPlannedTimesMs(snapshot: Snapshot, { day, startMinute, profileIndex }: DatedTrip): number[] {
+export function getStartMs({ day, startMinute }: DatedTrip): number {
+  return day.startMs + startMinute * MINUTE_MS;
+}
+
+/** The planned departure and arrival of each segment, in milliseconds after the trip's start. */
+export function getPlannedOffsetsMs(snapshot: Snapshot, { profileIndex }: DatedTrip): number[] {
   const { timeSequenceOffsets, timeSequences } = snapshot;
   const sequenceIndex = snapshot.profileTimeSequences[profileIndex];
   const endIndex = Math.min(timeSequenceOffsets[sequenceIndex + 1], timeSequences.length);
-  const startMs = day.startMs + startMinute * MINUTE_MS;
-  const timesMs: number[] = [];
+  const offsetsMs: number[] = [];
+  let minutes = 0;
   for (let index = timeSequenceOffsets[sequenceIndex]; index < endIndex; index++) {
-    timesMs.push(startMs + timeSequences[index] * MINUTE_MS);
+    const byte = timeSequences[index];
+    minutes += byte;
+    if (byte !== TIME_CONTINUATION_BYTE) offsetsMs.push(minutes * MINUTE_MS);
   }
-  return timesMs;
+  return offsetsMs;
 }

@@ -20,6 +20,7 @@ export function Text(props: TextProps): ReactElement {
     <NativeText
       maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
       style={[
+        styles.text,
         TYPOGRAPHY[variant],
         { color: colors[color] },
         isTabular && styles.tabular,
@@ -32,6 +33,8 @@ export function Text(props: TextProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Lets a word that is wider than its row break.
+  text: { minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
   struckThrough: { textDecorationLine: 'line-through' },
 });

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fetch } from 'expo/fetch';
+import { Platform } from 'react-native';
 import type { AppDependencies } from '../AppDependencies';
 import { createServices } from '../services/createServices';
 import { createNetInfoMonitor } from './createNetInfoMonitor';
@@ -19,6 +20,7 @@ export function createNativeDependencies(): AppDependencies {
     getCurrentTime,
     loadSnapshot: loadSnapshotAsset,
     isCellular: () => networkMonitor.getStatus().isCellular,
+    appStore: Platform.OS === 'ios' ? 'ios' : 'android',
   });
   return {
     ...services,

@@ -2,6 +2,7 @@ import { createDisruptionFeed } from './disruptions/createDisruptionFeed';
 import type { DisruptionFeed } from './disruptions/DisruptionFeed';
 import type { ServiceEnvironment } from './http/Fetch';
 import { createSharedMobilityApi } from './sharedMobility/createSharedMobilityApi';
+import type { AppStore } from './sharedMobility/parseFeatures';
 import type { SharedMobilityApi } from './sharedMobility/SharedMobilityApi';
 import { createTimetableApi } from './timetable/createTimetableApi';
 import type { TimetableApi } from './timetable/TimetableApi';
@@ -22,6 +23,8 @@ interface ServiceOptions extends ServiceEnvironment {
   config: ServiceConfig;
   loadSnapshot: () => Promise<Uint8Array | null>;
   isCellular: () => boolean;
+  /** Selects the link to a sharing provider's app. */
+  appStore?: AppStore;
 }
 
 interface Services {
@@ -31,7 +34,13 @@ interface Services {
   sharedMobilityApi: SharedMobilityApi;
 }
 
-export function createServices({ config, loadSnapshot, isCellular, ...environment }: ServiceOptions): Services {
+export function createServices({
+  config,
+  loadSnapshot,
+  isCellular,
+  appStore,
+  ...environment
+}: ServiceOptions): Services {
   const { timetableBaseUrl, tripUpdatesUrl, tripUpdatesToken, disruptionsUrl, disruptionsToken } = config;
   return {
     timetableApi: createTimetableApi({ baseUrl: timetableBaseUrl, ...environment }),
@@ -47,6 +56,6 @@ export function createServices({ config, loadSnapshot, isCellular, ...environmen
       disruptionsToken === null
         ? null
         : createDisruptionFeed({ url: disruptionsUrl, token: disruptionsToken, ...environment }),
-    sharedMobilityApi: createSharedMobilityApi({ baseUrl: config.sharedMobilityBaseUrl, ...environment }),
+    sharedMobilityApi: createSharedMobilityApi({ baseUrl: config.sharedMobilityBaseUrl, appStore, ...environment }),
   };
 }

@@ -35,16 +35,16 @@ export function HomeScreen(): ReactElement {
   if (origin === null || plan === null) {
     const isNewRider = places.length === 0 && learningEnabled && (access === 'undetermined' || access === 'granted');
     return isNewRider ? (
-      <EmptyHistoryPage shortcuts={[]} onSearch={openSearch} />
+      <EmptyHistoryPage origin={null} shortcuts={[]} onSearch={openSearch} />
     ) : (
       <MissingOriginPage onSearch={openSearch} />
     );
   }
   switch (plan.kind) {
     case 'empty':
-      return <EmptyHistoryPage shortcuts={plan.shortcuts} onSearch={openSearch} />;
+      return <EmptyHistoryPage origin={origin} shortcuts={plan.shortcuts} onSearch={openSearch} />;
     case 'savePlaces':
-      return <SavePlacesPage onSearch={openSearch} />;
+      return <SavePlacesPage origin={origin} onSearch={openSearch} />;
     case 'noCandidate':
       return <NoCandidatePage origin={origin} onSearch={openSearch} />;
     case 'candidates':

@@ -18,11 +18,17 @@ interface EmptyPageProps {
   onSearch(): void;
 }
 
-export function EmptyHistoryPage({ shortcuts, onSearch }: EmptyPageProps & { shortcuts: Place[] }): ReactElement {
+interface EmptyHistoryPageProps extends EmptyPageProps {
+  origin: HomeOrigin | null;
+  shortcuts: Place[];
+}
+
+export function EmptyHistoryPage({ origin, shortcuts, onSearch }: EmptyHistoryPageProps): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   return (
     <HomePage>
+      {origin && <StationRow origin={origin} />}
       <EmptyState
         size="page"
         illustration="station"
@@ -47,11 +53,12 @@ export function EmptyHistoryPage({ shortcuts, onSearch }: EmptyPageProps & { sho
   );
 }
 
-export function SavePlacesPage({ onSearch }: EmptyPageProps): ReactElement {
+export function SavePlacesPage({ origin, onSearch }: EmptyPageProps & { origin: HomeOrigin }): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   return (
     <HomePage onSearch={onSearch}>
+      <StationRow origin={origin} />
       <EmptyState
         size="page"
         illustration="signpost"

@@ -14,7 +14,7 @@ import {
   createScriptedVehicleFeed,
 } from './scriptedFakes';
 import { TestDateTimePicker } from './TestDateTimePicker';
-import { TestMap } from './TestMap';
+import { createTestMap } from './TestMap';
 
 const appStateListeners = new Set();
 
@@ -47,7 +47,7 @@ export async function renderApp({ now = toInstant('08:00'), profile = {}, langua
     networkMonitor: createScriptedNetworkMonitor(),
     storage: createScriptedStorage(),
     getCurrentTime: () => new Date(),
-    MapView: TestMap,
+    MapView: createTestMap().MapView,
     DateTimePicker: TestDateTimePicker,
     ...overrides,
   };

@@ -15,6 +15,8 @@ interface Rectangle {
 export interface CollisionIndex {
   addRectangle(center: Point, size: Size): void;
   intersectsRectangle(center: Point, size: Size): boolean;
+  /** Returns false, and adds nothing, when the rectangle intersects another. */
+  addRectangleIfFree(center: Point, size: Size): boolean;
   containsPoint(point: Point): boolean;
 }
 
@@ -41,20 +43,36 @@ function getCellKeys({ left, top, right, bottom }: Rectangle): number[] {
 /** A uniform grid, so that a query compares only the few rectangles near it. */
 export function createCollisionIndex(): CollisionIndex {
   const rectanglesByCell = new Map<number, Rectangle[]>();
+  // Zoomed out there is hardly a marker, and this range rules out most of the thousands of dots at once.
+  let minX = Infinity;
+  let maxX = -Infinity;
+
+  function addRectangle(center: Point, size: Size): void {
+    const rectangle = createRectangle(center, size);
+    minX = Math.min(minX, rectangle.left);
+    maxX = Math.max(maxX, rectangle.right);
+    for (const key of getCellKeys(rectangle)) {
+      rectanglesByCell.set(key, [...(rectanglesByCell.get(key) ?? []), rectangle]);
+    }
+  }
+
+  function intersectsRectangle(center: Point, size: Size): boolean {
+    const rectangle = createRectangle(center, size);
+    return getCellKeys(rectangle).some((key) =>
+      rectanglesByCell.get(key)?.some((other) => hasOverlap(rectangle, other)),
+    );
+  }
+
   return {
-    addRectangle(center, size) {
-      const rectangle = createRectangle(center, size);
-      for (const key of getCellKeys(rectangle)) {
-        rectanglesByCell.set(key, [...(rectanglesByCell.get(key) ?? []), rectangle]);
-      }
-    },
-    intersectsRectangle(center, size) {
-      const rectangle = createRectangle(center, size);
-      return getCellKeys(rectangle).some((key) =>
-        rectanglesByCell.get(key)?.some((other) => hasOverlap(rectangle, other)),
-      );
+    addRectangle,
+    intersectsRectangle,
+    addRectangleIfFree(center, size) {
+      const isFree = !intersectsRectangle(center, size);
+      if (isFree) addRectangle(center, size);
+      return isFree;
     },
     containsPoint({ x, y }) {
+      if (x <= minX || x >= maxX) return false;
       const key = Math.floor(y / CELL_SIZE) * CELL_KEYS_PER_ROW + Math.floor(x / CELL_SIZE);
       const rectangles = rectanglesByCell.get(key);
       return (

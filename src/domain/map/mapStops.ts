@@ -14,8 +14,10 @@ export interface MapStop extends Endpoint {
 }
 
 const STOP_MARKER_SIZE: Size = { width: 20, height: 20 };
-const NAMED_STOP_HEIGHT = 52;
-const NAME_WIDTHS = { perCharacter: 7, padding: 16, max: 150 };
+/** From the centre of a stop's symbol down to the centre of its label. */
+export const STOP_LABEL_OFFSET = 18;
+const LABEL_HEIGHT = 16;
+const LABEL_WIDTHS = { perCharacter: 7, padding: 16, max: 150 };
 
 export function createMapStop({ id, name, lat, lon, modes }: Stop): MapStop {
   return { id, stopId: id, name, lat, lon, rank: modes.includes('train') ? 'station' : 'minor', routeMode: null };
@@ -44,11 +46,14 @@ export function getStopLabel({ name, rank }: MapStop, zoom: number): string | nu
   return rank === 'key' || zoom >= MIN_ZOOM.stationNames ? name : null;
 }
 
-/** The label hangs under the stop's symbol, which is in the centre. */
+/** An estimate from the label's length; a label that is wider is truncated. */
+export function getStopLabelSize(label: string): Size {
+  const width = Math.min(LABEL_WIDTHS.max, label.length * LABEL_WIDTHS.perCharacter + LABEL_WIDTHS.padding);
+  return { width, height: LABEL_HEIGHT };
+}
+
+/** A marker is centred on its position, so a label adds as much height above the symbol as below. */
 export function getStopMarkerSize(label: string | null): Size {
-  if (label === null) {
-    return STOP_MARKER_SIZE;
-  }
-  const width = Math.min(NAME_WIDTHS.max, label.length * NAME_WIDTHS.perCharacter + NAME_WIDTHS.padding);
-  return { width, height: NAMED_STOP_HEIGHT };
+  if (label === null) return STOP_MARKER_SIZE;
+  return { width: getStopLabelSize(label).width, height: 2 * STOP_LABEL_OFFSET + LABEL_HEIGHT };
 }

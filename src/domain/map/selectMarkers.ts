@@ -1,20 +1,20 @@
-import type { Size, Viewport } from '../geometry/mercator';
+import type { Point, Size, Viewport } from '../geometry/mercator';
 import type { Position } from '../geometry/position';
 import type { TransportMode } from '../timetable/modes';
 import type { VehiclePosition } from '../vehicles/types';
 import { createCollisionIndex, type CollisionIndex } from './collisionIndex';
-import { getStopLabel, getStopMarkerSize, type MapStop } from './mapStops';
+import { OFFER_FOOTPRINT, VEHICLE_FOOTPRINT } from './footprints';
+import type { MapStop } from './mapStops';
+import { omitCoveredDots } from './omitCoveredDots';
 import { projectItems, type Projected } from './projectItems';
+import { selectStops, type LabelledStop } from './selectStops';
 import { MIN_ZOOM } from './zoomLevels';
 
 /** Each marker is a native view, and more of them drop frames. */
 export const MAX_MARKER_COUNT = 150;
 const MAX_OFFER_COUNT = 20;
-const MAX_STOP_COUNT = 60;
 const RIDER_MARKER_COUNT = 1;
 
-/** The disc and ring of a vehicle's marker. */
-export const VEHICLE_FOOTPRINT: Size = { width: 36, height: 36 };
 /** Further out, markers keep more distance, so that the dots and the base map stay legible between them. */
 const SPARSE_VEHICLE_FOOTPRINT: Size = { width: 84, height: 84 };
 
@@ -24,7 +24,6 @@ const MODES_BY_PRIORITY: readonly TransportMode[] = [...LONG_DISTANCE_MODES, 'tr
 /** A car station or a bike station. */
 export interface MapOffer extends Position {
   id: string;
-  size: Size;
 }
 
 export interface MarkerSelectionInput<Offer extends MapOffer> {
@@ -33,20 +32,19 @@ export interface MarkerSelectionInput<Offer extends MapOffer> {
   /** Most important first; likewise `offers`. */
   stops: readonly MapStop[];
   offers: readonly Offer[];
+  riderPosition: Position | null;
   /** The `tripId` or offer id that has a marker at any zoom. */
   selectedId: string | null;
   /** The vehicles that had a marker before. They keep it while they have room. */
   previousTripIds: ReadonlySet<string>;
 }
 
-export interface LabelledStop extends Projected<MapStop> {
-  label: string | null;
-}
-
 export interface MarkerSelection<Offer> {
   vehicles: Projected<VehiclePosition>[];
   stops: LabelledStop[];
   offers: Projected<Offer>[];
+  /** Null while the rider's position is unknown or out of view. */
+  rider: Point | null;
   /** The vehicles in view without a marker, except those that a marker covers. */
   dots: Projected<VehiclePosition>[];
 }
@@ -56,36 +54,12 @@ function selectOffers<Offer extends MapOffer>(
   occupiedArea: CollisionIndex,
 ): Projected<Offer>[] {
   const otherOffers = viewport.zoom >= MIN_ZOOM.offers ? offers.filter(({ id }) => id !== selectedId) : [];
-  const candidates = projectItems([...offers.filter(({ id }) => id === selectedId), ...otherOffers], viewport);
   const selectedOffers: Projected<Offer>[] = [];
-  for (const candidate of candidates) {
-    if (selectedOffers.length < MAX_OFFER_COUNT && !occupiedArea.intersectsRectangle(candidate, candidate.item.size)) {
-      occupiedArea.addRectangle(candidate, candidate.item.size);
-      selectedOffers.push(candidate);
-    }
+  for (const offer of projectItems([...offers.filter(({ id }) => id === selectedId), ...otherOffers], viewport)) {
+    if (selectedOffers.length === MAX_OFFER_COUNT) break;
+    if (occupiedArea.addRectangleIfFree(offer, OFFER_FOOTPRINT)) selectedOffers.push(offer);
   }
   return selectedOffers;
-}
-
-/** Vehicles drive over stops, so stops avoid only each other and `offers`. A label without room is omitted. */
-function selectStops(
-  stops: readonly MapStop[],
-  viewport: Viewport,
-  offers: readonly Projected<MapOffer>[],
-): LabelledStop[] {
-  const occupiedArea = createCollisionIndex();
-  offers.forEach((offer) => occupiedArea.addRectangle(offer, offer.item.size));
-  const stopsById = new Map<string, LabelledStop>();
-  for (const candidate of projectItems(stops, viewport)) {
-    const label = [getStopLabel(candidate.item, viewport.zoom), null].find(
-      (option) => !occupiedArea.intersectsRectangle(candidate, getStopMarkerSize(option)),
-    );
-    if (label !== undefined && stopsById.size < MAX_STOP_COUNT && !stopsById.has(candidate.item.id)) {
-      occupiedArea.addRectangle(candidate, getStopMarkerSize(label));
-      stopsById.set(candidate.item.id, { ...candidate, label });
-    }
-  }
-  return [...stopsById.values()];
 }
 
 /** The vehicles that can have a marker at `zoom`, in the order in which they get room. */
@@ -94,9 +68,7 @@ function rankVehicles(
   zoom: number,
   previousTripIds: ReadonlySet<string>,
 ): Projected<VehiclePosition>[] {
-  if (zoom < MIN_ZOOM.longDistanceVehicles) {
-    return [];
-  }
+  if (zoom < MIN_ZOOM.longDistanceVehicles) return [];
   const modes = zoom >= MIN_ZOOM.localVehicles ? MODES_BY_PRIORITY : LONG_DISTANCE_MODES;
   const candidates = modes.flatMap((mode) => vehicles.filter(({ item }) => item.mode === mode));
   return [
@@ -107,24 +79,23 @@ function rankVehicles(
 
 /** Decides what is a marker and what is a dot. One of `MAX_MARKER_COUNT` is left for the rider's position. */
 export function selectMarkers<Offer extends MapOffer>(input: MarkerSelectionInput<Offer>): MarkerSelection<Offer> {
-  const { viewport, selectedId, previousTripIds } = input;
+  const { viewport, riderPosition, selectedId, previousTripIds } = input;
   const visibleVehicles = projectItems(input.vehicles, viewport);
   const occupiedArea = createCollisionIndex();
   const offers = selectOffers(input, occupiedArea);
   const stops = selectStops(input.stops, viewport, offers);
+  const rider = (riderPosition && projectItems([riderPosition], viewport)[0]) ?? null;
 
   const vehicles = selectedId === null ? [] : visibleVehicles.filter(({ item }) => item.tripId === selectedId);
   vehicles.forEach((vehicle) => occupiedArea.addRectangle(vehicle, VEHICLE_FOOTPRINT));
   const maxVehicleCount = MAX_MARKER_COUNT - RIDER_MARKER_COUNT - offers.length - stops.length;
   const requiredRoom = viewport.zoom >= MIN_ZOOM.localVehicles ? VEHICLE_FOOTPRINT : SPARSE_VEHICLE_FOOTPRINT;
-  for (const candidate of rankVehicles(visibleVehicles, viewport.zoom, previousTripIds)) {
-    if (vehicles.length < maxVehicleCount && !occupiedArea.intersectsRectangle(candidate, requiredRoom)) {
-      occupiedArea.addRectangle(candidate, VEHICLE_FOOTPRINT);
-      vehicles.push(candidate);
-    }
+  for (const vehicle of rankVehicles(visibleVehicles, viewport.zoom, previousTripIds)) {
+    if (vehicles.length === maxVehicleCount) break;
+    if (occupiedArea.intersectsRectangle(vehicle, requiredRoom)) continue;
+    occupiedArea.addRectangle(vehicle, VEHICLE_FOOTPRINT);
+    vehicles.push(vehicle);
   }
 
-  const hasMarkers = vehicles.length + offers.length > 0;
-  const dots = hasMarkers ? visibleVehicles.filter((vehicle) => !occupiedArea.containsPoint(vehicle)) : visibleVehicles;
-  return { vehicles, stops, offers, dots };
+  return { vehicles, stops, offers, rider, dots: omitCoveredDots(visibleVehicles, { vehicles, offers, rider }) };
 }

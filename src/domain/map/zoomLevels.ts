@@ -11,6 +11,7 @@ export const MIN_ZOOM = {
   localVehicles: 13,
   offers: 13.5,
   stationNames: 13,
+  movingDots: 14,
   stopNames: 16,
 } as const;
 

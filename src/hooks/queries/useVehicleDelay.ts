@@ -12,9 +12,13 @@ const DEPARTURE_LIMIT = 40;
  * The vehicle's own delay in minutes or, without realtime data, the delay that the board of `nextStop` shows for it.
  * Null when neither is known.
  */
-export function useVehicleDelay(vehicle: VehiclePosition, nextStop: VehicleRouteStop): number | null {
+export function useVehicleDelay(
+  vehicle: VehiclePosition,
+  direction: string,
+  nextStop: VehicleRouteStop,
+): number | null {
   const { timetableApi } = useDependencies();
-  const { mode, line, direction, delayMin } = vehicle;
+  const { mode, line, delayMin } = vehicle;
   const stopId = delayMin === null ? nextStop.stopId : null;
   const { data: departures } = useQuery({
     ...useRealtimeQueryOptions(),

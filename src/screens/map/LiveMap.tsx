@@ -13,6 +13,7 @@ import { MapCanvas } from './canvas/MapCanvas';
 import { getFeedStatus } from './controls/getFeedStatus';
 import { MapHeader } from './controls/MapHeader';
 import { MapToast } from './controls/MapToast';
+import { StatusBarScrim } from './controls/StatusBarScrim';
 import { StatusPill } from './controls/StatusPill';
 import { useMapCamera } from './hooks/useMapCamera';
 import { useMapContent } from './hooks/useMapContent';
@@ -96,6 +97,7 @@ export function LiveMap(props: LiveMapProps): ReactElement {
         tiles={tiles}
         onGesture={handleGesture}
       />
+      <StatusBarScrim />
       <View style={[styles.header, { top: insets.top }]}>
         <MapHeader onBack={onBack} />
         {feedStatus && <StatusPill status={feedStatus} />}

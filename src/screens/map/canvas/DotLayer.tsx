@@ -5,11 +5,11 @@ import Svg, { Path } from 'react-native-svg';
 import type { Viewport } from '../../../domain/geometry/mercator';
 import { getLayerTransform, type LayerTransform } from '../../../domain/map/camera';
 import { createDotPaths, DOT_UNITS_PER_POINT, getDotDiameter } from '../../../domain/map/dotPaths';
-import type { Projected } from '../../../domain/map/projectItems';
+import type { MarkerSelection } from '../../../domain/map/selectMarkers';
 import type { TransportMode } from '../../../domain/timetable/modes';
-import type { VehiclePosition } from '../../../domain/vehicles/types';
 import { MOTION } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
+import { useMovingDots } from './useMovingDots';
 
 /** The rarer modes lie on top. */
 const DRAWING_ORDER: readonly TransportMode[] = ['bus', 'tram', 'cableway', 'train', 'boat'];
@@ -23,16 +23,17 @@ export interface DotLayerHandle {
 
 interface DotLayerProps {
   ref: Ref<DotLayerHandle>;
-  dots: Projected<VehiclePosition>[];
-  /** The viewport that `dots` were projected for. */
+  selection: MarkerSelection<unknown>;
+  /** The viewport that `selection` was made for. */
   viewport: Viewport;
   isDimmed: boolean;
 }
 
 /** Lies over the map. It trails the map's native gestures, so it dims while the camera moves. */
-export const DotLayer = memo(function DotLayer({ ref, dots, viewport, isDimmed }: DotLayerProps): ReactElement {
+export const DotLayer = memo(function DotLayer({ ref, selection, viewport, isDimmed }: DotLayerProps): ReactElement {
   const { modeLineColors } = useTheme();
   const { width, height } = viewport.size;
+  const dots = useMovingDots(selection, viewport);
   const paths = useMemo(() => createDotPaths(dots, viewport.size), [dots, viewport.size]);
   const transform = useSharedValue(IDENTITY_TRANSFORM);
   const opacity = useSharedValue(1);

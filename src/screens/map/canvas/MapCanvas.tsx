@@ -1,12 +1,14 @@
 import { useMemo, useRef, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createProjection, type Point, type Viewport } from '../../../domain/geometry/mercator';
+import type { Point, Viewport } from '../../../domain/geometry/mercator';
+import { advanceSelection } from '../../../domain/map/advanceSelection';
 import { findHitTarget } from '../../../domain/map/hitTest';
 import type { MapRoute } from '../../../domain/map/mapRoute';
 import type { MapStop } from '../../../domain/map/mapStops';
 import type { Projected } from '../../../domain/map/projectItems';
 import type { VehiclePosition } from '../../../domain/vehicles/types';
 import { useDependencies } from '../../../hooks/useDependencies';
+import { useDeviceLocation } from '../../../hooks/useDeviceLocation';
 import type { MapHandle } from '../../../platform/map/MapProps';
 import type { MapCamera } from '../hooks/useMapCamera';
 import type { MapContent } from '../hooks/useMapContent';
@@ -37,8 +39,9 @@ interface MapCanvasProps {
 export function MapCanvas(props: MapCanvasProps): ReactElement {
   const { mapRef, camera, content, selection, route, tiles, onGesture } = props;
   const { viewport } = camera;
-  const { MapView } = useDependencies();
+  const { MapView, getCurrentTime } = useDependencies();
   const dotLayerRef = useRef<DotLayerHandle>(null);
+  const { fix: riderPosition } = useDeviceLocation();
   const openStop = useOpenStop();
 
   const selectedId = selection.vehicle?.tripId ?? selection.offer?.id ?? null;
@@ -48,8 +51,8 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     () => [...(selection.offer ? [selection.offer] : []), ...content.offers],
     [selection.offer, content.offers],
   );
-  const shown = useMarkerSelection({ viewport, vehicles: content.vehicles, stops, offers, selectedId });
-  const markers = useMapMarkers(shown, selectedId);
+  const shown = useMarkerSelection({ viewport, vehicles: content.vehicles, stops, offers, riderPosition, selectedId });
+  const markers = useMapMarkers(shown, riderPosition, selectedId);
   const polylines = useRoutePolylines(route);
   useMarkerAnimation(mapRef, shown.vehicles, viewport);
 
@@ -61,7 +64,9 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   }
 
   function handlePress(point: Point): void {
-    const targets: Projected<MapItem>[] = [...shown.vehicles, ...shown.offers, ...shown.stops, ...shown.dots];
+    if (viewport === null) return;
+    const { vehicles, dots } = advanceSelection(shown, viewport, getCurrentTime().getTime());
+    const targets: Projected<MapItem>[] = [...vehicles, ...shown.offers, ...shown.stops, ...dots];
     handleItemPress(findHitTarget(targets, point)?.item);
   }
 
@@ -69,10 +74,9 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     const target =
       shown.vehicles.find(({ item }) => item.tripId === id) ??
       [...shown.stops, ...shown.offers].find(({ item }) => item.id === id);
-    const marker = markers.find((candidate) => candidate.id === id);
     if (target) handleItemPress(target.item);
     // The rider's marker passes the press on to what lies under it.
-    else if (marker && viewport) handlePress(createProjection(viewport).projectPosition(marker.position));
+    else if (shown.rider) handlePress(shown.rider);
   }
 
   function handleCameraMove(currentViewport: Viewport, isGesture: boolean): void {
@@ -95,7 +99,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
         onMarkerPress={handleMarkerPress}
         onTilesLoaded={tiles.markLoaded}
       />
-      {viewport && <DotLayer ref={dotLayerRef} dots={shown.dots} viewport={viewport} isDimmed={polylines.length > 0} />}
+      {viewport && <DotLayer ref={dotLayerRef} selection={shown} viewport={viewport} isDimmed={polylines.length > 0} />}
     </View>
   );
 }

@@ -37,7 +37,7 @@ const useStyles = createStylesHook((colors) => ({
   marker: { alignItems: 'center', justifyContent: 'center' },
   symbol: { borderRadius: RADIUS.capsule, borderColor: colors.text, backgroundColor: colors.background },
   minor: { width: 10, height: 10, borderWidth: 1.5, borderColor: colors.secondaryText },
-  station: { width: 13, height: 13, borderWidth: 2.5 },
+  station: { width: 12, height: 12, borderWidth: 2 },
   key: { width: 16, height: 16, borderWidth: 4 },
   labelBox: {
     position: 'absolute',

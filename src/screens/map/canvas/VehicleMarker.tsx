@@ -32,7 +32,7 @@ export function VehicleMarker(props: VehicleAppearance): ReactElement {
       <Svg {...VEHICLE_MARKER_SIZE} viewBox={VIEW_BOX} style={StyleSheet.absoluteFill}>
         {isSelected && <Circle r={HALO_RADIUS} fill={colors.accent} />}
         <Circle
-          testID={isEstimated ? 'dashed-outline' : 'solid-outline'}
+          testID="vehicle-outline"
           r={RING_RADIUS}
           fill={colors.background}
           stroke={modeLineColors[mode]}

@@ -2,11 +2,11 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Position } from '../../../domain/geometry/position';
 import { getStopMarkerSize } from '../../../domain/map/mapStops';
-import type { LabelledStop, MarkerSelection } from '../../../domain/map/selectMarkers';
+import type { MarkerSelection } from '../../../domain/map/selectMarkers';
+import type { LabelledStop } from '../../../domain/map/selectStops';
 import { getVehicleAppearance } from '../../../domain/map/vehicleAppearance';
 import { getAvailableCount } from '../../../domain/sharedMobility/sharingStation';
 import type { VehiclePosition } from '../../../domain/vehicles/types';
-import { useDeviceLocation } from '../../../hooks/useDeviceLocation';
 import type { MapMarker } from '../../../platform/map/MapProps';
 import { useDescribeVehicle } from '../hooks/useDescribeVehicle';
 import type { StationOffer } from '../hooks/useMapOffers';
@@ -80,11 +80,14 @@ function createRiderMarker(position: Position, accessibilityLabel: string): MapM
 }
 
 /** The markers of `selection` and of the rider's position. A marker's id is its stop's or offer's id, or the `tripId`. */
-export function useMapMarkers(selection: MarkerSelection<StationOffer>, selectedId: string | null): MapMarker[] {
+export function useMapMarkers(
+  selection: MarkerSelection<StationOffer>,
+  riderPosition: Position | null,
+  selectedId: string | null,
+): MapMarker[] {
   const { t } = useTranslation('map');
   const { t: tSharing } = useTranslation('sharing');
   const describeVehicle = useDescribeVehicle();
-  const { fix } = useDeviceLocation();
   return useMemo(
     () => [
       ...selection.stops.map(createStopMarker),
@@ -94,8 +97,8 @@ export function useMapMarkers(selection: MarkerSelection<StationOffer>, selected
       ...selection.vehicles.map(({ item }) =>
         createVehicleMarker(item, item.tripId === selectedId, describeVehicle(item)),
       ),
-      ...(fix ? [createRiderMarker(fix, t('riderPosition'))] : []),
+      ...(riderPosition ? [createRiderMarker(riderPosition, t('riderPosition'))] : []),
     ],
-    [selection, selectedId, fix, t, tSharing, describeVehicle],
+    [selection, riderPosition, selectedId, t, tSharing, describeVehicle],
   );
 }

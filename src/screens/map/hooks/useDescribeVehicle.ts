@@ -9,14 +9,12 @@ export function useDescribeVehicle(): (vehicle: VehiclePosition) => string {
   const { describeLine } = useFormatters();
   return useCallback(
     (vehicle) => {
-      const { direction, delayMin } = vehicle;
-      return [
-        describeLine(vehicle),
-        direction !== '' && t('direction', { direction }),
-        delayMin !== null && delayMin > 0 && t('minutesLate', { count: delayMin }),
-      ]
-        .filter(Boolean)
-        .join(', ');
+      const { direction, delayMin, segments } = vehicle;
+      const heading = direction ? t('direction', { direction }) : `${t('nextStop')} ${segments[0].toStopName}`;
+      const description = `${describeLine(vehicle)}, ${heading}`;
+      return delayMin !== null && delayMin > 0
+        ? `${description}, ${t('minutesLate', { count: delayMin })}`
+        : description;
     },
     [t, describeLine],
   );

@@ -12,9 +12,6 @@ import { useNearbyCars } from '../../../hooks/queries/useNearbyCars';
 import { useDeviceLocation } from '../../../hooks/useDeviceLocation';
 import type { MapRequest } from '../controls/MapToast';
 
-/** The capsule of a `SharingMarker`. */
-const OFFER_FOOTPRINT = { width: 48, height: 28 };
-
 export interface StationOffer extends MapOffer {
   station: SharingStation;
 }
@@ -29,7 +26,7 @@ interface MapOffers {
 export function createStationOffer(station: SharingStation): StationOffer {
   // A car station and a bike station can have the same id.
   const id = `${isCarStation(station) ? 'car' : 'bike'}:${station.id}`;
-  return { id, lat: station.lat, lon: station.lon, size: OFFER_FOOTPRINT, station };
+  return { id, lat: station.lat, lon: station.lon, station };
 }
 
 /** The car and bike stations around the map's centre. */

@@ -10,18 +10,26 @@ interface LineRowProps {
   mode: TransportMode;
   line: string;
   title: string;
+  subtitle?: string;
   value: string;
   accessibilityLabel: string;
   onPress(): void;
 }
 
-export function LineRow({ mode, line, title, value, ...touchableProps }: LineRowProps): ReactElement {
+export function LineRow({ mode, line, title, subtitle, value, ...touchableProps }: LineRowProps): ReactElement {
   return (
     <Touchable style={styles.row} {...touchableProps}>
       <View style={styles.badge}>
         <LineBadge mode={mode} line={line} />
       </View>
-      <Text style={styles.title}>{title}</Text>
+      <View style={styles.title}>
+        <Text>{title}</Text>
+        {subtitle && (
+          <Text variant="footnote" color="secondaryText">
+            {subtitle}
+          </Text>
+        )}
+      </View>
       <Text variant="secondary" color="secondaryText" isTabular>
         {value}
       </Text>

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -8,6 +8,8 @@ import { MOTION, RADIUS, SHADOW, SPACING } from '../../../theme/tokens';
 import { createStylesHook } from '../../../theme/useTheme';
 import { SHEET_INDICES, type MapLayout } from '../hooks/useMapLayout';
 
+/** Google's logo sits on the sheet's upper edge, and its terms require that nothing covers it. */
+const MAP_LOGO_HEIGHT = 32;
 const HANDLE_HIT_SLOP = { top: 12, bottom: 12 };
 
 interface MapSheetProps {
@@ -34,17 +36,24 @@ export function MapSheet(props: MapSheetProps): ReactElement {
     [collapsedSheetHeight, halfSheetHeight],
   );
   const sheetTop = useSharedValue(windowHeight);
-  const floatingStyle = useAnimatedStyle(() => ({ transform: [{ translateY: sheetTop.get() - windowHeight }] }));
+  const sheetEdgeStyle = useAnimatedStyle(() => ({ transform: [{ translateY: sheetTop.get() }] }));
   const isExpanded = index === SHEET_INDICES.expanded;
+
+  const sheetRef = useRef<BottomSheet>(null);
+  const [initialIndex] = useState(index);
+  useEffect(() => sheetRef.current?.snapToIndex(index), [index]);
 
   return (
     <>
-      <Animated.View style={[styles.floatingControls, { height: windowHeight }, floatingStyle]}>
-        {!isExpanded && <View style={styles.button}>{button}</View>}
-        {toast}
+      <Animated.View style={[styles.sheetEdge, sheetEdgeStyle]}>
+        <View style={styles.floatingControls}>
+          {!isExpanded && <View style={styles.button}>{button}</View>}
+          {toast}
+        </View>
       </Animated.View>
       <BottomSheet
-        index={index}
+        ref={sheetRef}
+        index={initialIndex}
         onChange={onIndexChange}
         snapPoints={snapPoints}
         topInset={headerHeight}
@@ -81,14 +90,15 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
 }
 
 const useStyles = createStylesHook((colors) => ({
+  sheetEdge: { position: 'absolute', top: 0, left: 0, right: 0 },
   floatingControls: {
     position: 'absolute',
-    top: 0,
+    bottom: 0,
     left: 0,
     right: 0,
-    justifyContent: 'flex-end',
     gap: SPACING.medium,
-    padding: SPACING.large,
+    paddingHorizontal: SPACING.large,
+    paddingBottom: MAP_LOGO_HEIGHT,
     pointerEvents: 'box-none',
   },
   button: { alignSelf: 'flex-end' },

@@ -33,7 +33,7 @@ function SheetSection({ title, children }: { title: string; children: ReactNode 
 
 /** The vehicles around `center` as a list, which is also how a screen reader reaches them. */
 export function NearbyVehicles({ items, center, onPress }: NearbyProps<VehiclePosition>): ReactElement | null {
-  const { t } = useTranslation('map');
+  const { t } = useTranslation(['map', 'transit']);
   const { formatDistance } = useFormatters();
   const describeVehicle = useDescribeVehicle();
   const nearestVehicles = findNearestItems(items, center, NEARBY_SEARCH);
@@ -46,6 +46,7 @@ export function NearbyVehicles({ items, center, onPress }: NearbyProps<VehiclePo
           mode={vehicle.mode}
           line={vehicle.line}
           title={vehicle.direction || vehicle.segments[0].toStopName}
+          subtitle={vehicle.direction ? undefined : t('transit:nextStop')}
           value={formatDistance(distanceMeters)}
           accessibilityLabel={`${describeVehicle(vehicle)}, ${formatDistance(distanceMeters)}`}
           onPress={() => onPress(vehicle)}

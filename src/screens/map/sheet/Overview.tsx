@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Position } from '../../../domain/geometry/position';
 import { MIN_ZOOM } from '../../../domain/map/zoomLevels';
 import { useDeviceLocation } from '../../../hooks/useDeviceLocation';
@@ -37,7 +38,7 @@ export function Overview(props: OverviewProps): ReactElement {
   );
   return (
     <>
-      {!leadsWithCars && summary}
+      {!leadsWithCars && summary && <View style={styles.leadingSummary}>{summary}</View>}
       <NearestCars
         riderPosition={fix}
         mapCenter={content.sharingCenter}
@@ -51,3 +52,8 @@ export function Overview(props: OverviewProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Fills the collapsed sheet, which would otherwise cut through the next heading.
+  leadingSummary: { minHeight: 88 },
+});

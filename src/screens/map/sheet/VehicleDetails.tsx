@@ -47,8 +47,8 @@ export function VehicleDetails(props: VehicleDetailsProps): ReactElement {
     () => getRemainingStops(route, segments[segmentIndex], delayMin),
     [route, segments, segmentIndex, delayMin],
   );
-  const direction = vehicle.direction || route?.direction;
-  const delayMinutes = useVehicleDelay(vehicle, stops[0]);
+  const direction = vehicle.direction || (route?.direction ?? '');
+  const delayMinutes = useVehicleDelay(vehicle, direction, stops[0]);
   const positionKey = estimated ? 'estimatedPosition' : 'measuredPosition';
 
   return (
@@ -85,6 +85,12 @@ export function VehicleDetails(props: VehicleDetailsProps): ReactElement {
 const styles = StyleSheet.create({
   details: { gap: SPACING.small },
   title: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small, minHeight: SIZE.touchTarget },
-  status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.small },
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.small,
+    marginBottom: SPACING.tiny,
+  },
   shrinking: { flexShrink: 1 },
 });

@@ -63,9 +63,14 @@ export const VehicleSummary = memo(function VehicleSummary(props: VehicleSummary
   if (report?.source !== 'live' && report?.source !== 'snapshot') {
     if (report?.source !== 'boxTooWide' && !hasFailed) return <SummarySkeleton />;
     return (
-      <Text role="heading" variant="sectionTitle">
-        {t('vehiclesUnavailable')}
-      </Text>
+      <View>
+        <Text role="heading" variant="sectionTitle">
+          {t('vehiclesUnavailable')}
+        </Text>
+        <Text variant="secondary" color="secondaryText">
+          {t(report?.source === 'boxTooWide' ? 'tooWideDetail' : 'failedDetail')}
+        </Text>
+      </View>
     );
   }
   const count = vehicles.length;

@@ -1,4 +1,6 @@
+import { Platform } from 'react-native';
 import type { AppDependencies } from '../src/AppDependencies';
+import { NATIVE_FORM_SHEET } from '../src/platform/formSheet';
 import { createServices } from '../src/services/createServices';
 import { writeProfile } from '../src/store/persistence/profileStorage';
 import { FakeDateTimePicker } from './datePicker/FakeDateTimePicker';
@@ -7,6 +9,7 @@ import { createFakeLocationSource } from './device/createFakeLocationSource';
 import { createFakeNetworkMonitor } from './device/createFakeNetworkMonitor';
 import { createMemoryStorage } from './device/createMemoryStorage';
 import { createRunningClock } from './device/createRunningClock';
+import { FAKE_FORM_SHEET } from './formSheet/fakeFormSheet';
 import { FakeMap } from './map/FakeMap';
 import type { DevSettings } from './parseDevSettings';
 import { createDemoProviders, createLiveProviders } from './providers/createProviders';
@@ -60,5 +63,6 @@ export async function createDevDependencies(settings: DevSettings): Promise<AppD
     getCurrentTime,
     MapView: FakeMap,
     DateTimePicker: FakeDateTimePicker,
+    formSheet: Platform.OS === 'web' ? FAKE_FORM_SHEET : NATIVE_FORM_SHEET,
   };
 }

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { DateTimePickerProps } from './platform/datePicker/DateTimePickerProps';
+import type { FormSheetPresentation } from './platform/formSheet';
 import type { KeyValueStorage } from './platform/KeyValueStorage';
 import type { LocationSource } from './platform/LocationSource';
 import type { MapProps } from './platform/map/MapProps';
@@ -22,4 +23,5 @@ export interface AppDependencies {
   getCurrentTime: () => Date;
   MapView: ComponentType<MapProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  formSheet: FormSheetPresentation;
 }

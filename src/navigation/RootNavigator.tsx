@@ -1,33 +1,27 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
+import { useDependencies } from '../hooks/useDependencies';
+import { ConnectionDetailScreen } from '../screens/connection/ConnectionDetailScreen';
 import { StopDeparturesScreen } from '../screens/departures/StopDeparturesScreen';
+import { OriginPickerScreen } from '../screens/home/OriginPickerScreen';
 import { RouteMapScreen } from '../screens/map/RouteMapScreen';
 import { AddPlaceScreen } from '../screens/places/AddPlaceScreen';
 import { EditPlaceScreen } from '../screens/places/EditPlaceScreen';
 import { NamePlaceScreen } from '../screens/places/NamePlaceScreen';
 import { SavePlaceScreen } from '../screens/places/SavePlaceScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { ClearHistoryScreen } from '../screens/settings/ClearHistoryScreen';
 import { DataSourcesScreen } from '../screens/settings/DataSourcesScreen';
 import { DefaultModesScreen } from '../screens/settings/DefaultModesScreen';
 import { HistoryScreen } from '../screens/settings/HistoryScreen';
 import { NoticeScreen } from '../screens/traffic/NoticeScreen';
 import { TripScreen } from '../screens/trip/TripScreen';
-import { ConnectionDetailScreen } from '../screens/connection/ConnectionDetailScreen';
-import { OriginPickerScreen } from '../screens/home/OriginPickerScreen';
-import { SearchScreen } from '../screens/search/SearchScreen';
-import { RADIUS } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
-
-const FORM_SHEET_OPTIONS: NativeStackNavigationOptions = {
-  presentation: 'formSheet',
-  sheetAllowedDetents: 'fitToContents',
-  sheetCornerRadius: RADIUS.hero,
-};
 
 function useNavigationTheme(): Theme {
   const { colors, isDark } = useTheme();
@@ -42,6 +36,7 @@ function useNavigationTheme(): Theme {
 }
 
 export function RootNavigator({ onReady }: { onReady(): void }): ReactElement {
+  const { formSheet } = useDependencies();
   return (
     <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }} onReady={onReady}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -58,7 +53,7 @@ export function RootNavigator({ onReady }: { onReady(): void }): ReactElement {
         <Stack.Screen name="AddPlace" component={AddPlaceScreen} />
         <Stack.Screen name="NamePlace" component={NamePlaceScreen} />
         <Stack.Screen name="EditPlace" component={EditPlaceScreen} />
-        <Stack.Group screenOptions={FORM_SHEET_OPTIONS}>
+        <Stack.Group {...formSheet}>
           <Stack.Screen name="SavePlace" component={SavePlaceScreen} />
           <Stack.Screen name="DefaultModes" component={DefaultModesScreen} />
           <Stack.Screen name="ClearHistory" component={ClearHistoryScreen} />

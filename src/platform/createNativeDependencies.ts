@@ -6,6 +6,7 @@ import { createServices } from '../services/createServices';
 import { createNetInfoMonitor } from './createNetInfoMonitor';
 import { NativeDateTimePicker } from './datePicker/NativeDateTimePicker';
 import { expoLocationSource } from './expoLocationSource';
+import { NATIVE_FORM_SHEET } from './formSheet';
 import { loadSnapshotAsset } from './loadSnapshotAsset';
 import { GoogleMap } from './map/GoogleMap';
 import { readServiceConfig } from './readServiceConfig';
@@ -30,5 +31,6 @@ export function createNativeDependencies(): AppDependencies {
     getCurrentTime,
     MapView: GoogleMap,
     DateTimePicker: NativeDateTimePicker,
+    formSheet: NATIVE_FORM_SHEET,
   };
 }

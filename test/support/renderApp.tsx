@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 import { App } from '../../src/App';
+import { NATIVE_FORM_SHEET } from '../../src/platform/formSheet';
 import { readProfile, writeProfile } from '../../src/store/persistence/profileStorage';
 import { toInstant } from './builders';
 import {
@@ -49,6 +50,7 @@ export async function renderApp({ now = toInstant('08:00'), profile = {}, langua
     getCurrentTime: () => new Date(),
     MapView: createTestMap().MapView,
     DateTimePicker: TestDateTimePicker,
+    formSheet: NATIVE_FORM_SHEET,
     ...overrides,
   };
   await writeProfile(dependencies.storage, profile);

@@ -84,7 +84,7 @@ export function RideSection({ ride, passedStopCount, hasNextStop }: RideSectionP
 
   /** The colour of the line that leads to the stop at `stopIndex`. */
   const getLineColor = (stopIndex: number): string =>
-    ride.cancelled || stopIndex < passedStopCount ? colors.border : modeLineColors[ride.mode];
+    ride.cancelled || stopIndex <= passedStopCount ? colors.border : modeLineColors[ride.mode];
 
   function getStopProps(stopIndex: number, stop: StopEndpoint | null): TimelineStopState {
     return {

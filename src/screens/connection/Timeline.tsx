@@ -62,7 +62,7 @@ export function Timeline({ connection, onSearchOnward }: TimelineProps): ReactEl
   }
 
   return (
-    <View style={{ gap: SPACING.tiny, paddingTop: SPACING.tiny }}>
+    <View style={{ gap: SPACING.small }}>
       {firstWalkMinutes > 0 && (
         <TimelineBand
           icon="walk"

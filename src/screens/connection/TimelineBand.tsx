@@ -41,7 +41,7 @@ export function TimelineBand({ icon, title, detail, isProblem, action }: Timelin
 const useStyles = createStylesHook((colors) => ({
   band: {
     gap: SPACING.medium,
-    marginBottom: SPACING.small,
+    marginBottom: SPACING.tiny,
     padding: SPACING.medium,
     borderRadius: RADIUS.control,
     backgroundColor: colors.fill,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -38,6 +38,41 @@ function useHeadline(connection: Connection): string {
   });
 }
 
+const HeroDetails = memo(function HeroDetails({ connection }: { connection: Connection }): ReactElement {
+  const { t } = useTranslation('transit');
+  const { formatDay } = useFormatters();
+  const { summary, firstWalk, hasNotice } = useConnectionTexts(connection);
+  const boardingLeg = getBoardingLeg(connection);
+  const problem = getConnectionProblem(connection);
+  const isToday = useClockValue((now) => getZurichDayOffset(boardingLeg.departPlanned, now) === 0);
+  const notes = [!isToday && formatDay(boardingLeg.departPlanned), boardingLeg.departRealtime === null && t('planned')];
+  return (
+    <View style={styles.details}>
+      {isRide(boardingLeg) && (
+        <SpreadRow>
+          <RideDirection ride={boardingLeg}>{hasNotice && <NoticeMark />}</RideDirection>
+          <Text variant="secondary" color="secondaryText">
+            {notes.filter(Boolean).join(' · ')}
+          </Text>
+        </SpreadRow>
+      )}
+      <JourneyBar connection={connection} />
+      <SpreadRow>
+        {firstWalk && <IconText icon="walk">{firstWalk.description}</IconText>}
+        {!firstWalk && isRide(boardingLeg) && <IconText icon="location-outline">{boardingLeg.fromStopName}</IconText>}
+        <Text variant="secondary" color="secondaryText">
+          {summary}
+        </Text>
+      </SpreadRow>
+      {problem !== null && problem !== 'cancelled' && (
+        <IconText icon="warning" color="danger">
+          {t(problem)}
+        </IconText>
+      )}
+    </View>
+  );
+});
+
 export function HeroCard({
   content,
   onPress,
@@ -45,15 +80,11 @@ export function HeroCard({
   content: ReadyContent;
   onPress(connection: Connection): void;
 }): ReactElement {
-  const { t } = useTranslation('transit');
-  const { formatDay } = useFormatters();
   const connection = useLeadConnection(content);
-  const { summary, firstWalk, hasNotice, description } = useConnectionTexts(connection);
+  const { description } = useConnectionTexts(connection);
   const headline = useHeadline(connection);
   const boardingLeg = getBoardingLeg(connection);
   const problem = getConnectionProblem(connection);
-  const isToday = useClockValue((now) => getZurichDayOffset(boardingLeg.departPlanned, now) === 0);
-  const notes = [!isToday && formatDay(boardingLeg.departPlanned), boardingLeg.departRealtime === null && t('planned')];
   return (
     <Card
       variant="hero"
@@ -72,28 +103,7 @@ export function HeroCard({
           previousPlatform={boardingLeg.previousPlatform}
         />
       </SpreadRow>
-      <View style={styles.details}>
-        {isRide(boardingLeg) && (
-          <SpreadRow>
-            <RideDirection ride={boardingLeg}>{hasNotice && <NoticeMark />}</RideDirection>
-            <Text variant="secondary" color="secondaryText">
-              {notes.filter(Boolean).join(' · ')}
-            </Text>
-          </SpreadRow>
-        )}
-        <JourneyBar connection={connection} />
-        <SpreadRow>
-          {firstWalk && <IconText icon="walk">{firstWalk.description}</IconText>}
-          <Text variant="secondary" color="secondaryText">
-            {summary}
-          </Text>
-        </SpreadRow>
-        {problem !== null && problem !== 'cancelled' && (
-          <IconText icon="warning" color="danger">
-            {t(problem)}
-          </IconText>
-        )}
-      </View>
+      <HeroDetails connection={connection} />
     </Card>
   );
 }

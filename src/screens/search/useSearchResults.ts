@@ -7,7 +7,8 @@ import { isRide } from '../../domain/timetable/rides';
 import type { Connection } from '../../domain/timetable/types';
 import type { Journey, SearchTime } from '../../hooks/queries/fetchConnectionList';
 import { useSearchConnections } from '../../hooks/queries/useSearchConnections';
-import { useCurrentMinute } from '../../hooks/useCurrentMinute';
+import { useClockValue } from '../../hooks/useClockValue';
+import { useDependencies } from '../../hooks/useDependencies';
 
 export interface SearchResults {
   connections: Connection[];
@@ -23,9 +24,16 @@ export interface SearchResults {
   retry(): void;
 }
 
+/** The component renders again when a connection departs, and not on every minute. */
+function useUpcomingConnections(connections: Connection[]): Connection[] {
+  const { getCurrentTime } = useDependencies();
+  const selectUpcoming = (now: Date): Connection[] => connections.filter((connection) => !hasDeparted(connection, now));
+  useClockValue((now) => selectUpcoming(now).length);
+  return selectUpcoming(getCurrentTime());
+}
+
 /** The pages of one search, joined without duplicates. A null `journey` requests nothing. */
 export function useSearchResults(journey: Journey | null, time: SearchTime): SearchResults {
-  const now = useCurrentMinute();
   const searchHash = hashKey([journey, time]);
   const [addedPages, setAddedPages] = useState({ searchHash, times: [] as SearchTime[] });
   const addedTimes = addedPages.searchHash === searchHash ? addedPages.times : [];
@@ -36,9 +44,9 @@ export function useSearchResults(journey: Journey | null, time: SearchTime): Sea
     .flatMap(({ data }) => data ?? [])
     .sort((first, second) => Date.parse(first.fetchedAt) - Date.parse(second.fetchedAt));
   const hidesDeparted = time.dateTime === null && !addedTimes.some((pageTime) => pageTime.isArrivalTime);
-  const connections = joinConnections(lists.map((list) => list.connections)).filter(
-    (connection) => !hidesDeparted || !hasDeparted(connection, now),
-  );
+  const allConnections = joinConnections(lists.map((list) => list.connections));
+  const upcomingConnections = useUpcomingConnections(allConnections);
+  const connections = hidesDeparted ? upcomingConnections : allConnections;
 
   function addPage(pageTime: SearchTime): void {
     const isKnown = pageTimes.some((knownTime) => hashKey([knownTime]) === hashKey([pageTime]));

@@ -35,6 +35,15 @@ export async function reopenApp({ page }: AppDriver) {
   }
 }
 
+/** Drags the map to the right by `distance` points. */
+export async function panMap({ page }: AppDriver, distance: number) {
+  const { width, height } = page.viewportSize();
+  await page.mouse.move(width / 2, height / 3);
+  await page.mouse.down();
+  await page.mouse.move(width / 2 + distance, height / 3, { steps: 8 });
+  await page.mouse.up();
+}
+
 /** Zooms the map with the wheel; a positive `deltaY` zooms out. */
 export async function zoomMap({ page }: AppDriver, deltaY: number) {
   const { width, height } = page.viewportSize();

@@ -45,10 +45,11 @@ export function DeviceLocationProvider(props: { initialState: LocationState; chi
   const isInForeground = useIsAppInForeground();
   const [state, setState] = useState(props.initialState);
 
-  const readState = useCallback(async (): Promise<void> => {
-    const readResult = await readLocationState(locationSource);
-    setState((previous) => mergeLocationState(previous, readResult));
-  }, [locationSource]);
+  const readState = useCallback(
+    (): Promise<void> =>
+      readLocationState(locationSource).then((read) => setState((previous) => mergeLocationState(previous, read))),
+    [locationSource],
+  );
 
   // Access can change in the system settings while the app is in the background.
   useEffect(() => {

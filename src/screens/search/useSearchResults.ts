@@ -43,10 +43,13 @@ export function useSearchResults(journey: Journey | null, time: SearchTime): Sea
   const lists = queries
     .flatMap(({ data }) => data ?? [])
     .sort((first, second) => Date.parse(first.fetchedAt) - Date.parse(second.fetchedAt));
-  const hidesDeparted = time.dateTime === null && !addedTimes.some((pageTime) => pageTime.isArrivalTime);
   const allConnections = joinConnections(lists.map((list) => list.connections));
   const upcomingConnections = useUpcomingConnections(allConnections);
-  const connections = hidesDeparted ? upcomingConnections : allConnections;
+  // Departed connections stay when the rider asked for earlier ones or named a departure time, or when all have departed.
+  const hasEarlierPage = addedTimes.some((pageTime) => pageTime.isArrivalTime);
+  const hasDepartureTime = time.dateTime !== null && !time.isArrivalTime;
+  const keepsDeparted = hasEarlierPage || hasDepartureTime || upcomingConnections.length === 0;
+  const connections = keepsDeparted ? allConnections : upcomingConnections;
 
   function addPage(pageTime: SearchTime): void {
     const isKnown = pageTimes.some((knownTime) => hashKey([knownTime]) === hashKey([pageTime]));

@@ -78,6 +78,22 @@ test('offers no later results in an arrive-by search', async () => {
   expect(screen.queryByRole('button', { name: 'Later' })).toBeNull();
 });
 
+test('leaves departed connections out of an arrive-by search', async () => {
+  await renderResults(buildConnections('07:50', '08:10'));
+
+  await pressControl('Arrive', 'radio');
+
+  expect(getDepartureTimes()).toEqual(['08:10']);
+});
+
+test('keeps departed connections in a search from a past time', async () => {
+  await renderResults(buildConnections('07:50', '08:10'));
+
+  await pickTime(toInstant('07:45'));
+
+  expect(getDepartureTimes()).toEqual(['07:50', '08:10']);
+});
+
 test('leaves a deselected mode out of the request', async () => {
   const app = await renderResults();
 

@@ -6,8 +6,8 @@ import { formatEpochDay, toEpochDay } from '../src/services/vehicles/snapshot/ep
 import { openSnapshot } from '../src/services/vehicles/snapshot/openSnapshot';
 import { buildSnapshotFile } from './gtfs/buildSnapshotFile';
 import { getFeedUrl } from './gtfs/downloadFeed';
-import { DEFAULT_SNAPSHOT_PATH, isSnapshotFresh } from './gtfs/snapshotFile';
 import { requireIsoDate } from './gtfs/parseValues';
+import { DEFAULT_SNAPSHOT_PATH, isSnapshotFresh } from './gtfs/snapshotFile';
 import { formatError, runCommand } from './runCommand';
 
 const FALLBACK_NOTICE =

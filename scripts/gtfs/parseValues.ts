@@ -1,5 +1,5 @@
-import { formatEpochDay, toEpochDay } from '../../src/services/vehicles/snapshot/epochDay';
 import { parseGtfsDate, parseGtfsTime } from '../../src/services/vehicles/gtfsValues';
+import { formatEpochDay, toEpochDay } from '../../src/services/vehicles/snapshot/epochDay';
 
 /** Days since 1970-01-01. */
 export function requireDate(column: string, value: string): number {

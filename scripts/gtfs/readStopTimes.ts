@@ -96,5 +96,6 @@ export async function readStopTimes(
       departureMinute: hasOwnDeparture ? parseMinute('departure_time', departureTime) : arrivalMinute,
     });
   });
+  if (!group) throw new Error(`${STOP_TIMES_TABLE.fileName} has no trip`);
   endGroup();
 }

@@ -58,9 +58,7 @@ function findRepeatedTrip(
   stationIndices: number[],
   routeIndex: number | undefined,
 ): DatedTrip | null {
-  const tripsByRoute = tripIndex.getStart(descriptor).getTripsByRoute();
-  const candidates =
-    routeIndex === undefined ? [...tripsByRoute.values()].flat() : (tripsByRoute.get(routeIndex) ?? []);
+  const candidates = tripIndex.getStart(descriptor).listTrips(routeIndex);
   const trips = candidates.filter((trip) => {
     const stopIndices = getStopIndices(snapshot, trip);
     if (snapshot.stopStations[stopIndices[0]] !== stationIndices[0]) return false;

@@ -6,7 +6,7 @@ import { applyDelays } from './applyDelays';
 import { createAddedRun, type AddedRun } from './createAddedRun';
 import { createFeedReader } from './createFeedReader';
 import { createTimeSlicer, type TimeSlicer } from './createTimeSlicer';
-import { createTripIndex } from './createTripIndex';
+import { createTripIndex, type TripStart } from './createTripIndex';
 import { matchTrip, type JoinContext } from './matchTrip';
 import { readUpdateWindow } from './readUpdateWindow';
 import { HORIZON_MS } from './realtimeAge';
@@ -25,8 +25,8 @@ export interface RealtimeState {
 
 interface Join extends JoinContext {
   state: RealtimeState;
-  /** The runs with their descriptors, whose trip ids the feed's measured positions refer to. */
-  updatedRuns: { descriptor: TripDescriptor; run: TripRun }[];
+  /** The runs with the feed's own trip ids, which its measured positions refer to. */
+  updatedRuns: { tripIdOffset: number | null; run: TripRun }[];
 }
 
 /** The feed keeps a trip for a while after its end. Its last update shows that without decoding the others. */
@@ -38,10 +38,15 @@ function hasEnded({ snapshot, reader, updatedAtMs }: Join, trip: DatedTrip, upda
   return delaySeconds !== null && plannedEndMs + delaySeconds * SECOND_MS <= updatedAtMs;
 }
 
-function joinScheduledTrip(join: Join, descriptor: TripDescriptor, updateOffsets: number[]): TripRun | null {
+function joinScheduledTrip(
+  join: Join,
+  descriptor: TripDescriptor,
+  start: TripStart,
+  updateOffsets: number[],
+): TripRun | null {
   const { state, snapshot, reader } = join;
   const firstUpdate = updateOffsets.length > 0 ? reader.readStopTimeUpdate(updateOffsets[0]) : null;
-  const trip = matchTrip(join, descriptor, firstUpdate);
+  const trip = matchTrip(join, descriptor, start, firstUpdate);
   state.updateCount++;
   if (trip === null) return null;
   state.matchedUpdateCount++;
@@ -63,19 +68,21 @@ function joinAddedTrip(join: Join, descriptor: TripDescriptor, updateOffsets: nu
 function joinTripUpdate(join: Join, tripUpdate: TripUpdate): void {
   const { trip: descriptor } = tripUpdate;
   // The feed lists trips up to three hours ahead.
-  const { startMs } = join.tripIndex.getStart(descriptor);
-  if (startMs !== null && startMs > join.updatedAtMs + HORIZON_MS) return;
+  const start = join.tripIndex.getStart(descriptor);
+  if (start.startMs !== null && start.startMs > join.updatedAtMs + HORIZON_MS) return;
 
   const isAdded =
     descriptor.relationship === TRIP_RELATIONSHIP.added || descriptor.relationship === TRIP_RELATIONSHIP.new;
-  const joinTrip = isAdded ? joinAddedTrip : joinScheduledTrip;
-  const run = joinTrip(join, descriptor, join.reader.listUpdateOffsets(tripUpdate));
-  if (run) join.updatedRuns.push({ descriptor, run });
+  const updateOffsets = join.reader.listUpdateOffsets(tripUpdate);
+  const run = isAdded
+    ? joinAddedTrip(join, descriptor, updateOffsets)
+    : joinScheduledTrip(join, descriptor, start, updateOffsets);
+  if (run) join.updatedRuns.push({ tripIdOffset: descriptor.tripIdOffset, run });
 }
 
 /** For a vehicle whose trip id no update has. */
 function joinMeasuredVehicle(join: Join, { trip: descriptor, position }: MeasuredVehicle): void {
-  const trip = matchTrip(join, descriptor, null);
+  const trip = matchTrip(join, descriptor, join.tripIndex.getStart(descriptor), null);
   if (trip === null) return;
   const { runByKey } = join.state;
   const run = runByKey.has(trip.key) ? runByKey.get(trip.key) : createPlannedRun(join.snapshot, trip);
@@ -84,8 +91,8 @@ function joinMeasuredVehicle(join: Join, { trip: descriptor, position }: Measure
 
 async function joinMeasuredVehicles(join: Join, vehicles: MeasuredVehicle[], timeSlicer: TimeSlicer): Promise<void> {
   const runByFeedTripId = new Map<string, TripRun>();
-  for (const { descriptor, run } of join.updatedRuns) {
-    if (descriptor.tripIdOffset !== null) runByFeedTripId.set(join.reader.readString(descriptor.tripIdOffset), run);
+  for (const { tripIdOffset, run } of join.updatedRuns) {
+    if (tripIdOffset !== null) runByFeedTripId.set(join.reader.readString(tripIdOffset), run);
     if (timeSlicer.isSliceOver()) await timeSlicer.yieldToUi();
   }
   for (const vehicle of vehicles) {
@@ -108,7 +115,14 @@ export async function joinTripUpdates(snapshot: Snapshot, bytes: Uint8Array, now
     updateCount: 0,
     matchedUpdateCount: 0,
   };
-  const join: Join = { snapshot, reader, tripIndex: createTripIndex(snapshot), updatedAtMs, state, updatedRuns: [] };
+  const join: Join = {
+    snapshot,
+    reader,
+    tripIndex: createTripIndex(snapshot, reader),
+    updatedAtMs,
+    state,
+    updatedRuns: [],
+  };
 
   const measuredVehicles: MeasuredVehicle[] = [];
   for (let entity = reader.readNextEntity(); entity; entity = reader.readNextEntity()) {

@@ -2,7 +2,7 @@ import { getStationId } from '../../../domain/timetable/getStationId';
 import type { Snapshot } from '../snapshot/openSnapshot';
 import { getStopId } from '../snapshot/stations';
 import { getStopIndices, type DatedTrip } from '../snapshot/trips';
-import type { TripIndex } from './createTripIndex';
+import type { TripIndex, TripStart } from './createTripIndex';
 import type { FeedReader, StopTimeUpdate, TripDescriptor } from './types';
 
 export interface JoinContext {
@@ -19,18 +19,19 @@ export function readStationId({ reader }: JoinContext, update: StopTimeUpdate): 
 }
 
 /**
- * The only scheduled trip with the descriptor's route, start date and start time that serves the station of
+ * The only scheduled trip with the descriptor's route and `start` that serves the station of
  * `firstUpdate`. That is the origin, unless the feed omits the first stops. Null when none or several match.
  */
 export function matchTrip(
   context: JoinContext,
   descriptor: TripDescriptor,
+  start: TripStart,
   firstUpdate: StopTimeUpdate | null,
 ): DatedTrip | null {
   const { snapshot, reader, tripIndex } = context;
   const routeIndex = tripIndex.findRouteIndex(reader.readString(descriptor.routeIdOffset));
   if (routeIndex === undefined) return null;
-  let trips = tripIndex.getStart(descriptor).getTripsByRoute().get(routeIndex) ?? [];
+  let trips = start.listTrips(routeIndex);
 
   const stationId = firstUpdate ? readStationId(context, firstUpdate) : '';
   if (stationId !== '') {

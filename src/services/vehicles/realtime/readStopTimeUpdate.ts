@@ -1,5 +1,12 @@
 import type { PbfReader } from 'pbf';
-import type { StopTimeUpdate, TripUpdate } from './types';
+import {
+  LENGTH_DELIMITED_WIRE_TYPE,
+  readEndOffset,
+  skipField,
+  UNCOMMON_TAG_BITS,
+  VARINT_CONTINUATION_BIT,
+} from './findFields';
+import type { StopTimeUpdate } from './types';
 
 // Tags of gtfs-realtime.proto: the field number times 8, plus 2 for a length-delimited value.
 const STOP_TIME_UPDATE_TAG = 0x12;
@@ -11,22 +18,9 @@ const RELATIONSHIP_TAG = 0x28;
 const EVENT_DELAY_TAG = 0x08;
 const EVENT_TIME_TAG = 0x10;
 
-const WIRE_TYPE_MASK = 0x07;
-const LENGTH_DELIMITED_WIRE_TYPE = 2;
-/** Set in the first byte of a tag that is longer than one byte or has a fixed-width value. */
-const UNCOMMON_TAG_BITS = 0x85;
-const VARINT_CONTINUATION_BIT = 0x80;
-
-/** Returns the offset after the field whose tag is at `tagOffset`. */
-function skipField(pbf: PbfReader, tagOffset: number): number {
-  pbf.pos = tagOffset;
-  pbf.skip(pbf.readVarint());
-  return pbf.pos;
-}
-
 /**
- * Reads the StopTimeUpdate whose length is at `lengthOffset`. Without a JIT, a call to pbf for each value costs more
- * than the decoding. So one loop reads the message and its two events, and calls pbf only for values of several bytes.
+ * Reads the StopTimeUpdate whose length is at `lengthOffset`. This is the hottest code of the join, so one loop reads
+ * the message and its two events, and calls pbf only for values of several bytes.
  */
 export function readStopTimeUpdate(pbf: PbfReader, lengthOffset: number): StopTimeUpdate {
   const update: StopTimeUpdate = {
@@ -39,9 +33,7 @@ export function readStopTimeUpdate(pbf: PbfReader, lengthOffset: number): StopTi
     departureEpochSeconds: null,
   };
   const bytes = pbf.buf;
-  pbf.pos = lengthOffset;
-  const endOffset = pbf.readVarint() + pbf.pos;
-  if (endOffset > pbf.length) throw new RangeError(`StopTimeUpdate ends at byte ${endOffset} of ${pbf.length}`);
+  const endOffset = readEndOffset(pbf, lengthOffset);
   let offset = pbf.pos;
   let eventEndOffset = 0;
   let isArrival = false;
@@ -57,7 +49,7 @@ export function readStopTimeUpdate(pbf: PbfReader, lengthOffset: number): StopTi
     offset += 2;
     if (value & VARINT_CONTINUATION_BIT) {
       pbf.pos = tagOffset + 1;
-      value = pbf.readVarint((tag & WIRE_TYPE_MASK) !== LENGTH_DELIMITED_WIRE_TYPE);
+      value = pbf.readVarint(!(tag & LENGTH_DELIMITED_WIRE_TYPE));
       offset = pbf.pos;
     }
 
@@ -82,11 +74,12 @@ export function readStopTimeUpdate(pbf: PbfReader, lengthOffset: number): StopTi
   return update;
 }
 
-/** The offsets at which `readStopTimeUpdate` finds the updates of `tripUpdate`. */
-export function listUpdateOffsets(pbf: PbfReader, { startOffset, endOffset }: TripUpdate): number[] {
+/** Locates the updates of the TripUpdate whose length is at `lengthOffset`. */
+export function listUpdateOffsets(pbf: PbfReader, lengthOffset: number): number[] {
   const bytes = pbf.buf;
   const updateOffsets: number[] = [];
-  let offset = startOffset;
+  const endOffset = readEndOffset(pbf, lengthOffset);
+  let offset = pbf.pos;
   while (offset < endOffset) {
     const isUpdate = bytes[offset] === STOP_TIME_UPDATE_TAG;
     const lengthByte = bytes[offset + 1];

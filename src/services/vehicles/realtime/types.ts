@@ -1,4 +1,4 @@
-// The parts of gtfs-realtime.proto that the app reads. An absent number is null, an absent string is empty.
+// The parts of gtfs-realtime.proto that the app reads. An absent value is null.
 // An `…Offset` is the position of a value in the feed's bytes, for `FeedReader`.
 import type { Position } from '../../../domain/geometry/position';
 
@@ -9,8 +9,8 @@ export const STOP_RELATIONSHIP = { scheduled: 0, skipped: 1, noData: 2 };
 export interface TripDescriptor {
   tripIdOffset: number | null;
   routeIdOffset: number | null;
-  startTime: string;
-  startDate: string;
+  startTimeOffset: number | null;
+  startDateOffset: number | null;
   relationship: number;
 }
 
@@ -26,9 +26,7 @@ export interface StopTimeUpdate {
 
 export interface TripUpdate {
   trip: TripDescriptor;
-  /** The byte range of the message. */
-  startOffset: number;
-  endOffset: number;
+  lengthOffset: number;
 }
 
 export interface MeasuredVehicle {
@@ -49,6 +47,8 @@ export interface FeedReader {
   readNextEntity(): FeedEntity | null;
   listUpdateOffsets(tripUpdate: TripUpdate): number[];
   readStopTimeUpdate(updateOffset: number): StopTimeUpdate;
-  /** Ids are decoded on demand: most are never needed, and they would dominate the run time. Empty for null. */
+  /** Strings are decoded on demand: most are never needed, and they would dominate the run time. Empty for null. */
   readString(offset: number | null): string;
+  /** The digits of a date or time as a number, such as 72000 for `07:20:00`: a cache key without a decoded string. */
+  readDigits(offset: number | null): number;
 }

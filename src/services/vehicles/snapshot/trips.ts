@@ -108,13 +108,16 @@ export function getStartMs({ day, startMinute }: DatedTrip): number {
 export function getPlannedOffsetsMs(snapshot: Snapshot, { profileIndex }: DatedTrip): number[] {
   const { timeSequenceOffsets, timeSequences } = snapshot;
   const sequenceIndex = snapshot.profileTimeSequences[profileIndex];
-  const endIndex = Math.min(timeSequenceOffsets[sequenceIndex + 1], timeSequences.length);
-  const offsetsMs: number[] = [];
-  let minutes = 0;
-  for (let index = timeSequenceOffsets[sequenceIndex]; index < endIndex; index++) {
-    const byte = timeSequences[index];
-    minutes += byte;
-    if (byte !== TIME_CONTINUATION_BYTE) offsetsMs.push(minutes * MINUTE_MS);
+  const bytes = timeSequences.subarray(timeSequenceOffsets[sequenceIndex], timeSequenceOffsets[sequenceIndex + 1] ?? 0);
+  const byteCount = bytes.length;
+  const offsetsMs = new Array<number>(byteCount);
+  let eventCount = 0;
+  let offsetMs = 0;
+  for (let index = 0; index < byteCount; index++) {
+    const minutes = bytes[index];
+    offsetMs += minutes * MINUTE_MS;
+    if (minutes !== TIME_CONTINUATION_BYTE) offsetsMs[eventCount++] = offsetMs;
   }
+  if (eventCount < byteCount) offsetsMs.length = eventCount;
   return offsetsMs;
 }

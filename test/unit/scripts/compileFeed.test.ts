@@ -91,6 +91,10 @@ describe('an invalid feed is reported with its file and row', () => {
 
   test.each<[GtfsTables, string]>([
     [{ trips: undefined }, 'trips.txt is missing'],
+    [
+      { stops: ['stop_id,stop_name,stop_lat,stop_lon,didok', 'a,A,47,7,8507000.0'] },
+      'stops.txt row 2: didok "8507000.0"',
+    ],
     [{ routes: [] }, 'routes.txt row 1: the header is missing'],
     [{ routes: ['route_id', 'r1'] }, 'routes.txt row 1: column route_type is missing'],
     [{ routes: ['route_id,route_type', 'r1,1700'] }, 'routes.txt row 2: route_type "1700" has no transport mode'],

@@ -12,7 +12,7 @@ export interface UpdateWindow {
   updateByPosition: (StopTimeUpdate | undefined)[];
 }
 
-/** The Swiss feed numbers stops from 1 without gaps. */
+/** Right for trips whose stops are numbered from 1 without gaps, about 9 in 10. `readUpdateWindow` checks it. */
 function getPosition({ stopSequence }: StopTimeUpdate): number {
   return (stopSequence ?? 0) - 1;
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Connection } from '../../domain/timetable/types';
 import { DividedList } from '../Divider';
@@ -11,7 +11,7 @@ interface ConnectionRowProps {
   onPress(connection: Connection): void;
 }
 
-export const ConnectionRow = memo(function ConnectionRow({ connection, onPress }: ConnectionRowProps): ReactElement {
+export function ConnectionRow({ connection, onPress }: ConnectionRowProps): ReactElement {
   const { description } = useConnectionTexts(connection);
   return (
     <Touchable
@@ -23,7 +23,7 @@ export const ConnectionRow = memo(function ConnectionRow({ connection, onPress }
       <ConnectionSummary connection={connection} />
     </Touchable>
   );
-});
+}
 
 export function ConnectionRowSkeletons({ rowCount }: { rowCount: number }): ReactElement {
   return (

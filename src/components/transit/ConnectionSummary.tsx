@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getMinutesUntil } from '../../domain/time/duration';
@@ -73,7 +73,7 @@ export function NoticeMark(): ReactElement {
 }
 
 /** The three lines of a connection: its lines and countdown, its times, and its platform and duration. */
-export function ConnectionSummary({ connection }: ConnectionProps): ReactElement {
+export const ConnectionSummary = memo(function ConnectionSummary({ connection }: ConnectionProps): ReactElement {
   const { t } = useTranslation('transit');
   const { summary, firstWalk, hasNotice } = useConnectionTexts(connection);
   const rides = getRides(connection);
@@ -113,7 +113,7 @@ export function ConnectionSummary({ connection }: ConnectionProps): ReactElement
       </SpreadRow>
     </View>
   );
-}
+});
 
 export function ConnectionSummarySkeleton(): ReactElement {
   return (

@@ -11,6 +11,8 @@ import { PERSISTED_QUERY_LIFETIME_MS, queryKeys } from './queryKeys';
 const STORAGE_KEY = 'perron.queryCache.v1';
 /** At up to 3 bytes a character in UTF-8, this stays under Android's 2 MB row limit. */
 const MAX_STORED_LENGTH = 600_000;
+/** Every entry is validated before the first frame. Home shows three lists at a time. */
+const MAX_ENTRY_COUNT = 12;
 
 const PERSISTED_QUERY_KEYS = [queryKeys.allHomeConnections, queryKeys.allDisruptions];
 
@@ -24,13 +26,12 @@ function isPersisted(query: Query): boolean {
   return PERSISTED_QUERY_KEYS.some((queryKey) => matchQuery({ queryKey }, query));
 }
 
-/** Newest first, leaving out the entries that would exceed `MAX_STORED_LENGTH`. */
+/** Newest first, leaving out the entries that would exceed `MAX_ENTRY_COUNT` or `MAX_STORED_LENGTH`. */
 function serializeQueries(queries: Query[]): string {
   const entries: string[] = [];
   let totalLength = 0;
-  for (const { queryKey, state } of queries.sort(
-    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
-  )) {
+  const newestFirst = queries.sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+  for (const { queryKey, state } of newestFirst.slice(0, MAX_ENTRY_COUNT)) {
     const entry = JSON.stringify({ queryKey, updatedAt: state.dataUpdatedAt, data: state.data });
     if (totalLength + entry.length > MAX_STORED_LENGTH) continue;
     entries.push(entry);

@@ -11,10 +11,7 @@ export const mapFlows: Flow[] = [
       await app.captureScreen('map-street');
       await app.press(t('map:expandSheet'));
       await app.captureScreen('map-nearby-list');
-      await app.page
-        .getByText(t('map:nextStop', { stop: '' }))
-        .first()
-        .click();
+      await app.page.getByTestId('line-badge-tram').filter({ visible: true }).first().click();
       await app.waitForText(t('map:follow'));
       await app.captureScreen('map-vehicle');
       await app.press(t('close'));

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useNetworkStatus } from '../hooks/useNetworkStatus';
-import { getErrorMessageKey } from '../i18n/getErrorMessageKey';
-import { hasErrorKind } from '../services/http/ServiceError';
 import { SPACING } from '../theme/tokens';
 import { Button, type Action } from './Button';
 import { Illustration, type IllustrationName } from './illustrations/Illustration';
 import { Text } from './Text';
+import { useErrorDescription } from './useErrorDescription';
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -44,15 +42,7 @@ export function EmptyState({ illustration, title, detail, action, size = 'inline
 /** A failed request without earlier data to show. */
 export function ErrorState({ error, onRetry }: { error: Error | null; onRetry(): void }): ReactElement {
   const { t } = useTranslation();
-  const { isOnline } = useNetworkStatus();
-  const isOffline = !isOnline || hasErrorKind(error, 'offline');
-  return (
-    <EmptyState
-      illustration={isOffline ? 'offline' : 'failure'}
-      title={t(isOffline ? 'errors.offline' : getErrorMessageKey(error))}
-      action={{ label: t('retry'), onPress: () => onRetry() }}
-    />
-  );
+  return <EmptyState {...useErrorDescription(error)} action={{ label: t('retry'), onPress: () => onRetry() }} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,13 +1,13 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { getErrorMessageKey } from '../i18n/getErrorMessageKey';
 import { RADIUS, SHADOW, SIZE, SPACING } from '../theme/tokens';
 import { createStylesHook } from '../theme/useTheme';
 import type { Action } from './Button';
 import { FadeIn } from './FadeIn';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useErrorDescription } from './useErrorDescription';
 
 /** Shows while it is mounted. The page that contains it decides its position. */
 export function Toast({ message, action }: { message: string; action: Action }): ReactElement {
@@ -30,8 +30,9 @@ export function Toast({ message, action }: { message: string; action: Action }):
 /** Reports a failed request while earlier data stays on screen. Renders nothing when `error` is null. */
 export function RetryToast({ error, onRetry }: { error: Error | null; onRetry(): void }): ReactElement | null {
   const { t } = useTranslation();
+  const { title } = useErrorDescription(error);
   if (error === null) return null;
-  return <Toast message={t(getErrorMessageKey(error))} action={{ label: t('retry'), onPress: () => onRetry() }} />;
+  return <Toast message={title} action={{ label: t('retry'), onPress: () => onRetry() }} />;
 }
 
 const useStyles = createStylesHook((colors) => ({

@@ -12,8 +12,9 @@ export const commonMessages = defineMessages({
     updatedAt: 'Updated {{time}}',
     saveFailed: 'Your latest changes could not be saved on this phone',
     storageUnreadable: 'Some saved data could not be read. It is kept, but changes to it are not saved.',
+    noInternet: 'No internet connection',
     errors: {
-      offline: 'No internet connection',
+      offline: 'The service cannot be reached',
       timeout: 'The service is taking too long',
       rateLimited: 'The service is busy right now',
       server: 'The service is unavailable right now',
@@ -34,8 +35,9 @@ export const commonMessages = defineMessages({
     saveFailed: 'Deine letzten Änderungen konnten auf diesem Handy nicht gespeichert werden',
     storageUnreadable:
       'Ein Teil deiner Daten ist nicht lesbar. Er bleibt erhalten, aber Änderungen daran werden nicht gespeichert.',
+    noInternet: 'Keine Internetverbindung',
     errors: {
-      offline: 'Keine Internetverbindung',
+      offline: 'Keine Verbindung zum Dienst',
       timeout: 'Der Dienst antwortet zu langsam',
       rateLimited: 'Der Dienst ist gerade ausgelastet',
       server: 'Der Dienst ist gerade nicht erreichbar',
@@ -56,8 +58,9 @@ export const commonMessages = defineMessages({
     saveFailed: 'Vos dernières modifications n’ont pas pu être enregistrées sur ce téléphone',
     storageUnreadable:
       'Certaines données sont illisibles. Elles sont conservées, mais leurs modifications ne sont pas enregistrées.',
+    noInternet: 'Pas de connexion Internet',
     errors: {
-      offline: 'Pas de connexion Internet',
+      offline: 'Le service est injoignable',
       timeout: 'Le service met trop de temps à répondre',
       rateLimited: 'Le service est surchargé',
       server: 'Le service est indisponible',
@@ -77,8 +80,9 @@ export const commonMessages = defineMessages({
     updatedAt: 'Aggiornato: {{time}}',
     saveFailed: 'Non è stato possibile salvare le ultime modifiche su questo telefono',
     storageUnreadable: 'Alcuni dati non sono leggibili. Vengono conservati, ma le loro modifiche non sono salvate.',
+    noInternet: 'Nessuna connessione a Internet',
     errors: {
-      offline: 'Nessuna connessione a Internet',
+      offline: 'Il servizio non è raggiungibile',
       timeout: 'Il servizio è troppo lento',
       rateLimited: 'Il servizio è sovraccarico',
       server: 'Il servizio non è disponibile',

@@ -10,7 +10,7 @@ export interface Fault {
   retryAfterMs?: number;
 }
 
-const CONNECTION_MESSAGE = 'No internet connection';
+const CONNECTION_MESSAGE = 'The service cannot be reached';
 const UNREADABLE_MESSAGE = 'The service sent an unreadable answer';
 const HTML_PAGE = '<!DOCTYPE html><html><head><title>Wi-Fi login</title></head><body><h1>Welcome</h1></body></html>';
 

@@ -5,12 +5,12 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { DividedList } from '../../../components/Divider';
 import { Text } from '../../../components/Text';
+import { useErrorDescription } from '../../../components/useErrorDescription';
 import { getDistanceMeters, type Position } from '../../../domain/geometry/position';
 import { getNearestFreeStations } from '../../../domain/sharedMobility/nearby';
 import type { CarStation } from '../../../domain/sharedMobility/types';
 import { useNearbyCars } from '../../../hooks/queries/useNearbyCars';
 import { useNetworkStatus } from '../../../hooks/useNetworkStatus';
-import { getErrorMessageKey } from '../../../i18n/getErrorMessageKey';
 import { SPACING } from '../../../theme/tokens';
 import { CarListMessage } from './CarListMessage';
 import { CarListSkeleton, CarStationRow } from './CarStationRow';
@@ -33,23 +33,9 @@ interface CarListProps extends Pick<NearestCarsProps, 'onSelectStation'> {
   isNearRider: boolean;
 }
 
-function CarListError({
-  error,
-  isOnline,
-  onRetry,
-}: {
-  error: Error;
-  isOnline: boolean;
-  onRetry(): void;
-}): ReactElement {
+function CarListError({ error, onRetry }: { error: Error; onRetry(): void }): ReactElement {
   const { t } = useTranslation();
-  return (
-    <CarListMessage
-      illustration={isOnline ? 'failure' : 'offline'}
-      title={t(isOnline ? getErrorMessageKey(error) : 'errors.offline')}
-      action={{ label: t('retry'), onPress: onRetry }}
-    />
-  );
+  return <CarListMessage {...useErrorDescription(error)} action={{ label: t('retry'), onPress: onRetry }} />;
 }
 
 function CarList({ center, isNearRider, onSelectStation }: CarListProps): ReactElement {
@@ -60,7 +46,7 @@ function CarList({ center, isNearRider, onSelectStation }: CarListProps): ReactE
 
   if (nearestStations.length === 0) {
     if (isLoading) return <CarListSkeleton />;
-    if (error) return <CarListError error={error} isOnline={isOnline} onRetry={refetch} />;
+    if (error) return <CarListError error={error} onRetry={refetch} />;
     return <CarListMessage illustration="car" title={t('noFreeCars')} detail={t('noFreeCarsDetail')} />;
   }
   return (

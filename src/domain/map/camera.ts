@@ -4,8 +4,9 @@ import { FALLBACK_ZOOM, STREET_ZOOM } from './zoomLevels';
 
 const BERN: Position = { lat: 46.9489, lon: 7.4391 };
 const MAX_FIT_ZOOM = 16;
-/** Leaves room for the names of the outermost stops. */
-const FIT_MARGIN = 56;
+/** Leave room for the names of the outermost stops, and at the bottom for the recentre button. */
+const FIT_MARGINS = { side: 56, top: 24, bottom: 104 };
+const MIN_FIT_LENGTH = 64;
 
 /** The heights that controls cover, in points. */
 interface VerticalPadding {
@@ -51,11 +52,13 @@ export function fitCamera(positions: readonly Position[], size: Size, padding: V
   const yValues = points.map(({ y }) => y);
   const [left, right] = [Math.min(...xValues), Math.max(...xValues)];
   const [top, bottom] = [Math.min(...yValues), Math.max(...yValues)];
-  const availableWidth = Math.max(FIT_MARGIN, size.width - 2 * FIT_MARGIN);
-  const availableHeight = Math.max(FIT_MARGIN, size.height - padding.top - padding.bottom - 2 * FIT_MARGIN);
+  const availableWidth = size.width - 2 * FIT_MARGINS.side;
+  const visibleHeight = size.height - padding.top - padding.bottom;
+  const availableHeight = Math.max(MIN_FIT_LENGTH, visibleHeight - FIT_MARGINS.top - FIT_MARGINS.bottom);
   const scale = Math.min(1, availableWidth / (right - left), availableHeight / (bottom - top));
+  const offsetY = positions.length === 1 ? 0 : (FIT_MARGINS.bottom - FIT_MARGINS.top) / 2 / scale;
   return {
-    center: unprojectPoint({ x: (left + right) / 2, y: (top + bottom) / 2 }),
+    center: unprojectPoint({ x: (left + right) / 2, y: (top + bottom) / 2 + offsetY }),
     zoom: MAX_FIT_ZOOM + Math.log2(scale),
   };
 }

@@ -1,36 +1,52 @@
-import type { Position } from '../geometry/position';
+import { containsPosition } from '../geometry/boundingBox';
+import { getViewportBounds, type Viewport } from '../geometry/mercator';
+import { getDistanceMeters, type Position } from '../geometry/position';
 import { MINUTE_MS } from '../time/duration';
 import { getDelayMinutes } from '../timetable/delay';
 import type { Departure } from '../timetable/types';
 import { interpolatePosition } from '../vehicles/interpolatePosition';
 import type { VehiclePosition, VehicleRoute, VehicleRouteStop, VehicleSegment } from '../vehicles/types';
-import { findNearestItems } from './findNearest';
 
-/** The snapshot runs straight and on time, so it can show a vehicle this far from its live position. */
-const SAME_VEHICLE_SEARCH = { radiusMeters: 5000, limit: 1 };
+/** The sources round times differently, and put a stop at its platform or at its centre. */
+const MAX_ARRIVAL_DIFFERENCE_MS = 2 * MINUTE_MS;
+const MAX_START_DISTANCE_METERS = 500;
 
 function isSameLine(first: string, second: string): boolean {
   return first.replaceAll(' ', '') === second.replaceAll(' ', '');
 }
 
+function getPlannedArrivalMs({ arrivalMs }: VehicleSegment, delayMin: number | null): number {
+  return arrivalMs - (delayMin ?? 0) * MINUTE_MS;
+}
+
+/** Compares all segments, because a late vehicle can be some stops behind its planned position. */
+function hasCommonSegment(first: VehiclePosition, second: VehiclePosition): boolean {
+  return first.segments.some((segment) =>
+    second.segments.some((other) => {
+      const differenceMs = getPlannedArrivalMs(segment, first.delayMin) - getPlannedArrivalMs(other, second.delayMin);
+      return (
+        segment.toStopId === other.toStopId &&
+        Math.abs(differenceMs) <= MAX_ARRIVAL_DIFFERENCE_MS &&
+        getDistanceMeters(segment.path[0], other.path[0]) <= MAX_START_DISTANCE_METERS
+      );
+    }),
+  );
+}
+
 /**
  * Finds `vehicle` in a later report. The two sources give one trip different ids, so after a change of source it is
- * the nearest vehicle of the same line that heads for the same stop.
+ * the vehicle of the same line that is planned on the same segment at the same time.
  */
 export function findSameVehicle(
   vehicles: readonly VehiclePosition[],
   vehicle: VehiclePosition,
   hasSourceChanged: boolean,
 ): VehiclePosition | null {
-  const vehicleWithSameId = vehicles.find(({ tripId }) => tripId === vehicle.tripId);
-  if (vehicleWithSameId || !hasSourceChanged) {
-    return vehicleWithSameId ?? null;
-  }
-  const candidates = vehicles.filter(
-    (other) =>
-      other.mode === vehicle.mode && isSameLine(other.line, vehicle.line) && other.nextStopId === vehicle.nextStopId,
-  );
-  return findNearestItems(candidates, vehicle, SAME_VEHICLE_SEARCH)[0]?.item ?? null;
+  const isSameTrip = (other: VehiclePosition): boolean =>
+    hasSourceChanged
+      ? other.mode === vehicle.mode && isSameLine(other.line, vehicle.line) && hasCommonSegment(other, vehicle)
+      : other.tripId === vehicle.tripId;
+  return vehicles.find(isSameTrip) ?? null;
 }
 
 /**
@@ -39,10 +55,11 @@ export function findSameVehicle(
  */
 export function getRemainingStops(
   route: VehicleRoute | null,
-  { toStopId, toStopName, arrivalMs, path }: VehicleSegment,
+  segment: VehicleSegment,
   delayMin: number | null,
 ): VehicleRouteStop[] {
-  const plannedArrivalMs = arrivalMs - (delayMin ?? 0) * MINUTE_MS;
+  const { toStopId, toStopName, path } = segment;
+  const plannedArrivalMs = getPlannedArrivalMs(segment, delayMin);
   const getTimeDifference = ({ planned }: VehicleRouteStop): number => Math.abs(Date.parse(planned) - plannedArrivalMs);
   const stops = route?.stops ?? [];
   const [nextStop] = stops
@@ -71,4 +88,10 @@ export function findDepartureDelay(
 export function getVehiclePositionAt(vehicle: VehiclePosition, nowMs: number): Position {
   const { lat, lon } = vehicle.estimated ? interpolatePosition(vehicle.segments, nowMs) : vehicle;
   return { lat, lon };
+}
+
+/** Whether `vehicle`, by its known segments, is still under way at `nowMs` and outside `viewport`. */
+export function isExpectedOutOfView(vehicle: VehiclePosition, viewport: Viewport, nowMs: number): boolean {
+  const isUnderWay = vehicle.segments.some(({ arrivalMs }) => nowMs < arrivalMs);
+  return isUnderWay && !containsPosition(getViewportBounds(viewport), getVehiclePositionAt(vehicle, nowMs));
 }

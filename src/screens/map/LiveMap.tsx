@@ -78,7 +78,7 @@ export function LiveMap(props: LiveMapProps): ReactElement {
     return (
       <VehicleDetails
         vehicle={vehicle}
-        isReported={content.vehicles.includes(vehicle)}
+        isMissing={selection.isVehicleMissing}
         routeQuery={routeQuery}
         following={following}
         onClose={selection.clear}

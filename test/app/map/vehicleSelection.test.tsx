@@ -56,21 +56,30 @@ test('keeps the next stop and offers a retry when the route fails', async () => 
 
 test('keeps the selection when another source reports the vehicle under another id', async () => {
   const { vehicleFeed } = await selectTram();
-  const vehicles = [buildVehicle({ tripId: 'snapshot-trip', delayMin: 4 })];
+  const vehicles = [buildVehicle({ tripId: 'snapshot-trip', delayMin: 1 })];
   vehicleFeed.getPositions.mockResolvedValue(buildReport({ source: 'snapshot', vehicles }));
 
   await advanceTime(POLL_INTERVAL_MS);
 
-  expect(screen.getByText('4 minutes late')).toBeOnTheScreen();
+  expect(screen.getByText('1 minute late')).toBeOnTheScreen();
 });
 
 test('says that the position is unknown once the vehicle has left the reports', async () => {
   const { vehicleFeed } = await selectTram();
   vehicleFeed.getPositions.mockResolvedValue(buildReport());
 
-  await advanceTime(121_000);
+  await advanceTime(POLL_INTERVAL_MS);
 
   expect(screen.getByText('No current position')).toBeOnTheScreen();
+});
+
+test('keeps the next stop of a vehicle that is only out of view', async () => {
+  const { vehicleFeed, map } = await selectTram();
+  vehicleFeed.getPositions.mockResolvedValue(buildReport());
+
+  await map.dragCamera({ center: { lat: 47.378, lon: 8.54 } });
+
+  expect(screen.getByLabelText(/^Bern, Zytglogge.*Next stop$/)).toBeOnTheScreen();
 });
 
 describe('without realtime data', () => {
@@ -90,7 +99,7 @@ describe('without realtime data', () => {
   test('shows "planned" when the departures lack the vehicle', async () => {
     await selectTram({ delayMin: null });
 
-    expect(screen.getAllByText('planned')[0]).toBeOnTheScreen();
+    expect(screen.getByText('planned')).toBeOnTheScreen();
   });
 });
 

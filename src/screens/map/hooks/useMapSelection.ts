@@ -14,6 +14,7 @@ import { useVehicleFollowing, type VehicleFollowing } from './useVehicleFollowin
 /** At most one of `vehicle` and `offer` is selected. Selecting one centres the map on it. */
 export interface MapSelection {
   vehicle: VehiclePosition | null;
+  isVehicleMissing: boolean;
   offer: StationOffer | null;
   following: VehicleFollowing;
   selectVehicle(vehicle: VehiclePosition): void;
@@ -27,9 +28,9 @@ export function useMapSelection(
   onChange: (hasSelection: boolean) => void,
 ): MapSelection {
   const { getCurrentTime } = useDependencies();
-  const [vehicle, setVehicle] = useSelectedVehicle(content.vehicleQuery?.report);
+  const { vehicle, isMissing, setVehicle } = useSelectedVehicle(content.vehicleQuery?.report, camera.viewport);
   const [chosenOffer, setChosenOffer] = useState<StationOffer | null>(null);
-  const following = useVehicleFollowing(camera, vehicle);
+  const following = useVehicleFollowing(camera, isMissing ? null : vehicle);
   const { zoom } = camera.focus;
 
   function setSelection(nextVehicle: VehiclePosition | null, nextOffer: StationOffer | null): void {
@@ -44,6 +45,7 @@ export function useMapSelection(
 
   return {
     vehicle,
+    isVehicleMissing: isMissing,
     offer: content.offers.find(({ id }) => id === chosenOffer?.id) ?? chosenOffer,
     following,
     selectVehicle(nextVehicle) {

@@ -19,7 +19,7 @@ interface MapSheetProps {
   onIndexChange(index: number): void;
   /** A new key scrolls back to the top. */
   contentKey: string;
-  /** Floats above the sheet's upper edge, as does `toast`. */
+  /** Both float above the sheet's upper edge. The expanded sheet hides `button` and has `toast` at its bottom. */
   button: ReactNode;
   toast: ReactNode;
   children: ReactNode;
@@ -46,10 +46,12 @@ export function MapSheet(props: MapSheetProps): ReactElement {
   return (
     <>
       <Animated.View style={[styles.sheetEdge, sheetEdgeStyle]}>
-        <View style={styles.floatingControls}>
-          {!isExpanded && <View style={styles.button}>{button}</View>}
-          {toast}
-        </View>
+        {!isExpanded && (
+          <View style={styles.floatingControls}>
+            <View style={styles.button}>{button}</View>
+            {toast}
+          </View>
+        )}
       </Animated.View>
       <BottomSheet
         ref={sheetRef}
@@ -80,6 +82,7 @@ export function MapSheet(props: MapSheetProps): ReactElement {
           <View style={[styles.content, { paddingBottom: bottomInset + SPACING.page }]}>{children}</View>
         </BottomSheetScrollView>
       </BottomSheet>
+      {isExpanded && <View style={[styles.floatingControls, { bottom: bottomInset }]}>{toast}</View>}
     </>
   );
 }
@@ -106,7 +109,8 @@ const useStyles = createStylesHook((colors) => ({
     borderTopLeftRadius: RADIUS.hero,
     borderTopRightRadius: RADIUS.hero,
     backgroundColor: colors.background,
-    boxShadow: SHADOW.floating,
+    // The outline separates the sheet from the dark map, on which a shadow does not show.
+    boxShadow: `0 0 0 1px ${colors.divider}, ${SHADOW.floating}`,
     pointerEvents: 'none',
   },
   handle: { alignItems: 'center', paddingVertical: SPACING.small },

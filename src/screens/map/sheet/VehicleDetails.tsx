@@ -18,8 +18,8 @@ import { SheetHeader } from './SheetHeader';
 
 interface VehicleDetailsProps {
   vehicle: VehiclePosition;
-  /** False when the latest report lacks the vehicle: it has arrived, or is out of view. */
-  isReported: boolean;
+  /** True when the vehicle's position is no longer known. */
+  isMissing: boolean;
   routeQuery: UseQueryResult<VehicleRoute | null>;
   following: VehicleFollowing;
   onClose(): void;
@@ -27,7 +27,7 @@ interface VehicleDetailsProps {
 
 function DelayText({ delayMinutes }: { delayMinutes: number | null }): ReactElement {
   const { t } = useTranslation(['map', 'transit']);
-  if (delayMinutes === null) return <Text color="secondaryText">{t('transit:planned')}</Text>;
+  if (delayMinutes === null) return <Text color="secondaryText">{t('noLiveData')}</Text>;
   if (delayMinutes < 1) return <Text variant="bodyStrong">{t('onTime')}</Text>;
   return (
     <Text variant="bodyStrong" color="danger">
@@ -37,12 +37,11 @@ function DelayText({ delayMinutes }: { delayMinutes: number | null }): ReactElem
 }
 
 export function VehicleDetails(props: VehicleDetailsProps): ReactElement {
-  const { vehicle, isReported, routeQuery, following, onClose } = props;
+  const { vehicle, isMissing, routeQuery, following, onClose } = props;
   const { mode, line, segments, delayMin, estimated } = vehicle;
   const { t } = useTranslation(['map', 'transit']);
   const route = routeQuery.data ?? null;
   const segmentIndex = useClockValue((now) => segments.indexOf(interpolatePosition(segments, now.getTime()).segment));
-  const hasExpired = useClockValue((now) => !isReported && now.getTime() > segments[segments.length - 1].arrivalMs);
   const stops = useMemo(
     () => getRemainingStops(route, segments[segmentIndex], delayMin),
     [route, segments, segmentIndex, delayMin],
@@ -67,14 +66,14 @@ export function VehicleDetails(props: VehicleDetailsProps): ReactElement {
         <View style={styles.shrinking}>
           <DelayText delayMinutes={delayMinutes} />
           <Text variant="footnote" color="secondaryText">
-            {t(hasExpired ? 'noPosition' : positionKey)}
+            {t(isMissing ? 'noPosition' : positionKey)}
           </Text>
         </View>
-        {!hasExpired && (
+        {!isMissing && (
           <Chip label={t('follow')} icon="locate" isSelected={following.isFollowing} onToggle={following.toggle} />
         )}
       </View>
-      {!hasExpired && <RemainingStops stops={stops} mode={mode} delayMinutes={delayMinutes} />}
+      {!isMissing && <RemainingStops stops={stops} mode={mode} delayMinutes={delayMinutes} />}
       {routeQuery.isError && (
         <Banner icon="refresh-outline" message={t('routeFailed')} onPress={() => void routeQuery.refetch()} />
       )}

@@ -22,13 +22,14 @@ describe('fitCamera', () => {
   });
 
   test('allows for the padding when the route is tall', () => {
-    expect(fitCamera([getPositionAt(0, 0), getPositionAt(10, 1152)], size, PADDING).zoom).toBeCloseTo(13);
+    expect(fitCamera([getPositionAt(0, 0), getPositionAt(10, 1088)], size, PADDING).zoom).toBeCloseTo(13);
   });
 
-  test('centres on the middle of the route', () => {
-    const { center } = fitCamera([getPositionAt(0, 0), getPositionAt(10, 10), getPositionAt(400, 800)], size, PADDING);
+  test('shows the middle of the route 40 points above the centre', () => {
+    const { center } = fitCamera([getPositionAt(0, 0), getPositionAt(10, 10), getPositionAt(288, 200)], size, PADDING);
 
-    expect(center).toEqual({ lat: expect.closeTo(46.9489, 6), lon: expect.closeTo(7.4391, 6) });
+    const { lat, lon } = getPositionAt(144, 140);
+    expect(center).toEqual({ lat: expect.closeTo(lat, 6), lon: expect.closeTo(lon, 6) });
   });
 
   test('stops at zoom 16 for a single position', () => {

@@ -5,17 +5,31 @@ import { buildSegment, buildVehicle, buildVehicleRoute } from '../../../support/
 describe('findSameVehicle', () => {
   const selected = buildVehicle({ tripId: 'snapshot-1', line: 'S 1' });
 
-  test('takes the nearest vehicle of the line after a change of source', () => {
-    const vehicles = [
-      buildVehicle({ tripId: 'far', line: 'S1', lat: 46.96 }),
-      buildVehicle({ tripId: 'near', line: 'S1' }),
+  test('finds a late vehicle that is still one stop behind after a change of source', () => {
+    const segments = [
+      buildSegment({ toStopId: 'earlier' }),
+      buildSegment({ arrivalMs: Date.parse(toInstant('08:05')) }),
     ];
+    const lateVehicle = buildVehicle({ line: 'S1', delayMin: 3, segments });
 
-    expect(findSameVehicle(vehicles, selected, true)?.tripId).toBe('near');
+    expect(findSameVehicle([lateVehicle], selected, true)).toBe(lateVehicle);
   });
 
-  test('rejects a vehicle of the line that heads for another stop', () => {
-    expect(findSameVehicle([buildVehicle({ line: 'S 1', nextStopId: 'other' })], selected, true)).toBeNull();
+  test('rejects the next run of the line', () => {
+    const segments = [buildSegment({ arrivalMs: Date.parse(toInstant('08:08')) })];
+
+    expect(findSameVehicle([buildVehicle({ line: 'S1', segments })], selected, true)).toBeNull();
+  });
+
+  test('rejects the vehicle that reaches the stop from the other side', () => {
+    const path = [
+      { lat: 46.9489, lon: 7.46 },
+      { lat: 46.9489, lon: 7.4451 },
+    ];
+
+    expect(
+      findSameVehicle([buildVehicle({ line: 'S1', segments: [buildSegment({ path })] })], selected, true),
+    ).toBeNull();
   });
 
   test('takes no other vehicle from the same source', () => {

@@ -50,6 +50,11 @@ function isClipped(element) {
   return isOutside || element.scrollWidth > element.clientWidth + TOLERANCE_PX;
 }
 
+function isWrappedTime(element) {
+  const isWrapped = getTextRect(element).height > 2 * parseFloat(getComputedStyle(element).fontSize);
+  return isWrapped && /^\d\d:\d\d$/.test(element.textContent);
+}
+
 /** Toasts, sheets and dialogs cover other text by design, so only text in one layer is compared. */
 function getLayer(element) {
   return findAncestor(element, (style) => style.overflowY === 'auto' || ['absolute', 'fixed'].includes(style.position));
@@ -69,6 +74,7 @@ window.findTextFaults = () =>
     const text = element.textContent;
     const overlapped = elements.slice(index + 1).find((other) => isOverlapping(element, other));
     return [
+      isWrappedTime(element) && `wrapped time: ${text}`,
       isClipped(element) && `clipped: ${text}`,
       overlapped && `overlaps "${overlapped.textContent}": ${text}`,
       /\{\{|undefined|NaN|^[a-z]+[A-Z]\w+(\.\w+)*$/.test(text) && `untranslated: ${text}`,
@@ -84,7 +90,7 @@ window.scaleText = (textScale) => {
     const style = getComputedStyle(element);
     if (!style.fontFamily.includes('Figtree') || element.closest('[role=tablist], [data-testid="map"]')) continue;
     const fontSize = parseFloat(style.fontSize);
-    const scale = fontSize >= 25 ? Math.min(textScale, 1.4) : textScale;
+    const scale = fontSize >= 20 ? Math.min(textScale, 1.4) : textScale;
     element.style.lineHeight = `${parseFloat(style.lineHeight) * scale}px`;
     element.style.fontSize = `${fontSize * scale}px`;
     element.dataset.scaled = '';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '../theme/colors';
-import { MAX_FONT_SCALE, MAX_TITLE_FONT_SCALE, TYPOGRAPHY, type TextVariant } from '../theme/typography';
+import { getMaxFontScale, TYPOGRAPHY, type TextVariant } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 
 interface TextProps extends NativeTextProps {
@@ -15,10 +15,9 @@ interface TextProps extends NativeTextProps {
 export function Text(props: TextProps): ReactElement {
   const { variant = 'body', color = 'text', isTabular, isStruckThrough, style, ...nativeProps } = props;
   const { colors } = useTheme();
-  const isTitle = variant === 'tabTitle' || variant === 'pageTitle';
   return (
     <NativeText
-      maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         styles.text,
         TYPOGRAPHY[variant],

@@ -9,7 +9,7 @@ export const SIZE = { touchTarget: 44, primaryButton: 48, row: 56, icon: 24, sma
 /** `card` is for cards that can be tapped, and `floating` for what lies above the content. */
 export const SHADOW = {
   card: '0 0 0 1px rgba(0, 0, 0, 0.035), 0 6px 20px rgba(0, 0, 0, 0.1)',
-  floating: '0 2px 4px rgba(0, 0, 0, 0.08), 0 6px 16px rgba(0, 0, 0, 0.16)',
+  floating: '0 1px 3px rgba(0, 0, 0, 0.08), 0 3px 12px rgba(0, 0, 0, 0.16)',
   thumb: '0 1px 3px rgba(0, 0, 0, 0.14)',
 } as const;
 

@@ -31,6 +31,11 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
-/** Layouts hold up to this system text scale. Titles are large already and scale less, as they do in iOS. */
+/** Layouts hold up to this system text scale. */
 export const MAX_FONT_SCALE = 2;
-export const MAX_TITLE_FONT_SCALE = 1.4;
+const MAX_LARGE_FONT_SCALE = 1.4;
+
+/** Titles and times are large already and scale less, as they do in iOS. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return TYPOGRAPHY[variant].fontSize >= TYPOGRAPHY.time.fontSize ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE;
+}

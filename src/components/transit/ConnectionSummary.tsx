@@ -46,24 +46,25 @@ function Countdown({ connection }: ConnectionProps): ReactElement {
   );
 }
 
-function BoardingPlatform({ connection }: ConnectionProps): ReactElement {
+/** Names the stop too when the rider first walks to it. */
+function BoardingPoint({ connection }: ConnectionProps): ReactElement {
   const { t } = useTranslation('transit');
-  const { mode, platform, previousPlatform, departRealtime } = getBoardingLeg(connection);
+  const { formatPlatform } = useFormatters();
+  const boardingLeg = getBoardingLeg(connection);
+  const { mode, fromStopName, platform, previousPlatform, departRealtime } = boardingLeg;
+  const facts = [
+    boardingLeg !== connection.legs[0] && fromStopName,
+    platform !== null && previousPlatform === null && formatPlatform(mode, platform),
+    departRealtime === null && mode !== 'walk' && t('planned'),
+  ];
   return (
     <View style={styles.group}>
-      <PlatformLabel mode={mode} platform={platform} previousPlatform={previousPlatform} />
-      {departRealtime === null && mode !== 'walk' && (
-        <>
-          {platform !== null && (
-            <Text variant="secondary" color="secondaryText">
-              ·
-            </Text>
-          )}
-          <Text variant="secondary" color="secondaryText">
-            {t('planned')}
-          </Text>
-        </>
+      {previousPlatform !== null && (
+        <PlatformLabel mode={mode} platform={platform} previousPlatform={previousPlatform} />
       )}
+      <Text variant="secondary" color="secondaryText">
+        {facts.filter(Boolean).join(' · ')}
+      </Text>
     </View>
   );
 }
@@ -101,7 +102,7 @@ export const ConnectionSummary = memo(function ConnectionSummary({ connection }:
       </SpreadRow>
       <JourneyBar connection={connection} />
       <SpreadRow>
-        {(transferProblem === null || hasPlatformChanged) && <BoardingPlatform connection={connection} />}
+        {(transferProblem === null || hasPlatformChanged) && <BoardingPoint connection={connection} />}
         {transferProblem !== null && (
           <IconText icon="warning" color="danger">
             {t(transferProblem)}

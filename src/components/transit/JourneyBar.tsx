@@ -58,8 +58,14 @@ export function JourneyBar({ connection }: { connection: Connection }): ReactEle
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.medium },
-  time: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center', columnGap: SPACING.tiny },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.medium,
+  },
+  time: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.tiny },
   bar: { flex: 1, flexDirection: 'row', alignItems: 'center', overflow: 'hidden' },
   segment: { flexGrow: 1, height: 3, backgroundColor: colors.border },
   endDot: { width: 7, height: 7, borderRadius: RADIUS.capsule, backgroundColor: colors.text },

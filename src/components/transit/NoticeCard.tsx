@@ -24,9 +24,7 @@ export function NoticeCard({ disruption }: { disruption: Disruption }): ReactEle
     >
       <Thumbnail icon="warning-outline" tone="danger" />
       <View style={styles.texts}>
-        <Text variant="secondaryStrong" numberOfLines={3}>
-          {disruption.title}
-        </Text>
+        <Text variant="secondaryStrong">{disruption.title}</Text>
         <Text variant="footnote" color="secondaryText" isTabular>
           {endText}
         </Text>

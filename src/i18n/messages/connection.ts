@@ -48,9 +48,9 @@ export const connectionMessages = defineMessages({
     onwardConnections: 'Relations depuis {{stop}}',
     share: 'Partager',
     shareFailed: 'Le partage n’est pas disponible',
-    showOnMap: 'Voir sur la carte',
+    showOnMap: 'Sur la carte',
     savePlace: 'Enregistrer',
-    editPlace: 'Modifier le lieu',
+    editPlace: 'Modifier',
   },
   it: {
     title: '{{origin}} – {{destination}}',

@@ -34,6 +34,16 @@ async function pickTime(instant) {
   await advanceTime();
 }
 
+test('shows the time, delay and stop of the ride after a first walk', async () => {
+  const ride = buildLeg({ mode: 'bus', depart: '08:05', departDelay: 2, arriveDelay: 0, platform: 'B' });
+
+  await renderResults([buildConnection(buildWalk({ depart: '08:01', arrive: '08:05' }), ride)]);
+
+  expect(getDepartureTimes()).toEqual(['08:05']);
+  expect(screen.getByText('+2')).toBeOnTheScreen();
+  expect(screen.getByText('Bern · Stop B')).toBeOnTheScreen();
+});
+
 test('swaps the origin and the destination', async () => {
   const app = await renderResults();
 

@@ -20,9 +20,9 @@ const HOME_MINUTE_TEXTS = [
   'Thun',
   'From your location',
   'Medium confidence',
-  'Departs in 9 min',
+  'Departs in 9\u00a0min',
   'Pl. 7',
-  'in 19 min',
+  'in 19\u00a0min',
 ];
 
 /** Starts at 08:00:50, so that the minute changes after 10 s and no refresh is due. */
@@ -60,7 +60,7 @@ test('in a new minute, Home renders its header and the changed countdowns, and n
 test('in a new minute, Search adds only its changed countdowns to what Home renders beneath it', async () => {
   await openSearchResults();
 
-  expect(await getTextsRenderedWithin(11_000)).toEqual([...HOME_MINUTE_TEXTS, 'in 9 min', 'in 19 min']);
+  expect(await getTextsRenderedWithin(11_000)).toEqual([...HOME_MINUTE_TEXTS, 'in 9\u00a0min', 'in 19\u00a0min']);
 });
 
 test('Search removes a connection on the tick after it has departed', async () => {

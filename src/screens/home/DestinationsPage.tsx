@@ -50,12 +50,12 @@ export function DestinationsPage({ origin, offers, confidence, onSearch }: Desti
   const mainStates = showsEqualCandidates ? states : [leadingState];
   const readyContents = mainStates.flatMap(({ content }) => (content.status === 'ready' ? [content] : []));
   const outdatedContent = readyContents.find((content) => content.isOutdated);
-  const error = mainStates.find((state) => state.error !== null)?.error ?? null;
+  const error = mainStates.find((state) => state.error && state.content.status !== 'loading')?.error ?? null;
   const hasOnlyFailures = mainStates.every(({ content }) => content.status === 'failed');
   const retryFailures = (): void => states.filter((state) => state.error !== null).forEach((state) => state.refetch());
 
   const originName =
-    outdatedContent && !isSameArea(outdatedContent.list.origin, origin.endpoint)
+    outdatedContent && (origin.name === null || !isSameArea(outdatedContent.list.origin, origin.endpoint))
       ? resolveOrigin(outdatedContent.list.origin, outdatedContent.lead).name
       : origin.name;
 

@@ -3,6 +3,7 @@ import { useNavigation, useRoute, type RouteProp } from '@react-navigation/nativ
 import { useMemo } from 'react';
 import type { Position } from '../../domain/geometry/position';
 import type { Endpoint } from '../../domain/timetable/types';
+import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useDeviceOrigin } from '../../hooks/useDeviceOrigin';
 import type { TabParamList } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
@@ -24,7 +25,10 @@ export interface HomeOrigin {
 export function useHomeOrigin(): HomeOrigin | null {
   const navigation = useNavigation<BottomTabNavigationProp<TabParamList, 'Home'>>();
   const pickedOrigin = useRoute<RouteProp<TabParamList, 'Home'>>().params?.origin;
-  const deviceOrigin = useDeviceOrigin();
+  const { access } = useDeviceLocation();
+  // The first fix can take minutes indoors or in airplane mode, and the cached connections must not wait for it.
+  const lastOpeningPosition = useAppSelector((state) => state.homeOpening?.position);
+  const deviceOrigin = useDeviceOrigin(access === 'granted' ? lastOpeningPosition : null);
   const lastOrigin = useAppSelector((state) => state.settings.lastOrigin);
   useBackgroundEffect(() => navigation.setParams({ origin: undefined }));
 

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { getDefaultModes } from '../../domain/profile/getDefaultModes';
 import { isSameArea } from '../../domain/profile/proximity';
 import type { ConnectionList } from '../../domain/timetable/connectionList';
+import { isSameEndpoint } from '../../domain/timetable/endpoint';
 import { selectHomeConnections, type HomeConnections } from '../../domain/timetable/selectHomeConnections';
 import type { Endpoint } from '../../domain/timetable/types';
 import { useHomeConnections } from '../../hooks/queries/useHomeConnections';
@@ -41,9 +42,14 @@ function getOfferContent(
   }
   const selection = selectHomeConnections(list.connections, now, { keepsDeparted: isOutdated });
   if (selection !== null) return { status: 'ready', list, isOutdated, ...selection };
+  if (isOnline && query.isFetching && list.connections.length > 0) return { status: 'loading' };
   if (isOutdated) return { status: 'failed' };
-  if (query.isFetching && list.connections.length > 0) return { status: 'loading' };
   return { status: 'empty', hasHiddenBoats: list.hasHiddenBoats };
+}
+
+/** A Place can lie far from its stop. What remains of the trip from that stop is the walk to its position. */
+function getDestination({ destination }: HomeOffer, origin: Endpoint): Endpoint {
+  return isSameEndpoint(origin, destination) ? { ...destination, stopId: null } : destination;
 }
 
 /** The connections of each offer, in the order of `offers`. */
@@ -51,7 +57,7 @@ export function useOfferStates(origin: Endpoint, offers: HomeOffer[]): OfferStat
   const settings = useAppSelector((state) => state.settings);
   const { isOnline } = useNetworkStatus();
   const now = useCurrentMinute();
-  const destinations = offers.map((offer) => offer.destination);
+  const destinations = offers.map((offer) => getDestination(offer, origin));
   return useHomeConnections(origin, destinations, getDefaultModes(settings)).map((query, index) => ({
     offer: offers[index],
     content: getOfferContent(query, origin, now, isOnline),

@@ -9,6 +9,7 @@ import {
   createScriptedLocationSource,
   createScriptedTimetableApi,
 } from '../../support/scriptedFakes';
+import { returnToApp } from '../../support/skipTime';
 
 const connections = [buildDirectConnection({ depart: '08:10', arrive: '08:30' })];
 
@@ -108,4 +109,26 @@ test('loads the connections when the network returns', async () => {
   await advanceTime();
 
   expect(getDepartureTimes()).toEqual(['08:10']);
+});
+
+test('shows cached connections while the phone has no fix yet', async () => {
+  const locationSource = createScriptedLocationSource({ position: null });
+
+  await restartApp(await fillCache(), { locationSource, ...createOfflineDependencies() });
+
+  expect(getDepartureTimes()).toEqual(['08:10']);
+  expect(screen.getByText('From Bern')).toBeOnTheScreen();
+});
+
+test('shows a skeleton, not the failure of hours ago, while it refreshes after a return', async () => {
+  const { timetableApi } = await restartApp(await fillCache(), {
+    now: toInstant('08:05'),
+    timetableApi: createFailingTimetableApi(),
+  });
+  timetableApi.getConnections.mockImplementation(createPendingPromise);
+
+  await returnToApp(9 * 3_600_000);
+
+  expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });

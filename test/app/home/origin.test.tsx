@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { BERN, buildEndpoint, buildHabitProfile, KOENIZ } from '../../support/builders';
+import { BERN, buildEndpoint, buildHabitProfile, buildPlace, KOENIZ } from '../../support/builders';
 import { advanceTime, pressControl, renderApp, setAppState, typeText } from '../../support/renderApp';
 import { createScriptedLocationSource, createScriptedTimetableApi } from '../../support/scriptedFakes';
 
@@ -131,4 +131,19 @@ test('asks a new rider for the position in Search, not at the start', async () =
   await pressControl('Search');
 
   expect(locationSource.requestAccess).toHaveBeenCalledTimes(1);
+});
+
+test('routes to the position of a Place from its own stop', async () => {
+  const home = buildPlace({ stop: KOENIZ, kind: 'home', lat: 46.93 });
+
+  const { timetableApi } = await renderApp({
+    profile: buildHabitProfile(home),
+    locationSource: createScriptedLocationSource({ position: KOENIZ }),
+    timetableApi: createScriptedTimetableApi({ nearbyStops: [KOENIZ] }),
+  });
+
+  expect(timetableApi.getConnections.mock.lastCall[0]).toMatchObject({
+    from: '8507083',
+    to: { lat: 46.93, lon: 7.4152 },
+  });
 });

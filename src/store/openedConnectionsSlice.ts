@@ -1,9 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { OpenedConnection } from '../domain/profile/types';
 import { getExpectedArrival } from '../domain/timetable/delay';
+import { getJourneyKey } from '../domain/timetable/mergeConnections';
 import { clearHistory } from './clearHistory';
-
-export type { OpenedConnection };
 
 const MAX_OPENED_CONNECTION_COUNT = 10;
 
@@ -25,8 +24,10 @@ export const openedConnectionsSlice = createSlice({
         return [payload.openedConnection, ...otherEntries].slice(0, MAX_OPENED_CONNECTION_COUNT);
       },
     },
-    updateOpenedConnection: (entries, { payload }: PayloadAction<Pick<OpenedConnection, 'connection' | 'fetchedAt'>>) =>
-      entries.map((entry) => (entry.connection.id === payload.connection.id ? { ...entry, ...payload } : entry)),
+    updateOpenedConnection(entries, { payload }: PayloadAction<Pick<OpenedConnection, 'connection' | 'fetchedAt'>>) {
+      const entry = entries.find(({ connection }) => getJourneyKey(connection) === getJourneyKey(payload.connection));
+      if (entry) Object.assign(entry, payload);
+    },
     dismissOpenedConnections: (entries, { payload: connectionIds }: PayloadAction<string[]>) =>
       entries.filter(({ connection }) => !connectionIds.includes(connection.id)),
   },

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { replaceEqualDeep, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import type { IsoInstant } from '../../domain/time/duration';
 import type { ConnectionList } from '../../domain/timetable/connectionList';
 import { hasArrived } from '../../domain/timetable/connectionTimes';
@@ -29,8 +29,10 @@ function replaceInLists(queryClient: QueryClient, connection: Connection): void 
   const journeyKey = getJourneyKey(connection);
   for (const { queryKey, state } of queryClient.getQueryCache().findAll({ queryKey: queryKeys.connectionLists })) {
     const list = state.data as ConnectionList | undefined;
-    if (!list?.connections.some((listed) => getJourneyKey(listed) === journeyKey)) continue;
+    if (list === undefined) continue;
     const connections = list.connections.map((listed) => (getJourneyKey(listed) === journeyKey ? connection : listed));
+    // A write restarts the refresh interval of the list, so regular writes would stop it from refreshing.
+    if (replaceEqualDeep(list.connections, connections) === list.connections) continue;
     // The other connections are no fresher, so the list keeps its age.
     queryClient.setQueryData(queryKey, { ...list, connections }, { updatedAt: state.dataUpdatedAt });
   }

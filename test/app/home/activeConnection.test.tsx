@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildDirectConnection, buildHabitProfile, buildStopCall, KOENIZ, toInstant } from '../../support/builders';
 import { openConnection } from '../../support/flows';
-import { pressControl, renderApp, restartApp } from '../../support/renderApp';
+import { advanceTime, pressControl, renderApp, restartApp } from '../../support/renderApp';
 import { createOfflineDependencies, createScriptedTimetableApi } from '../../support/scriptedFakes';
 
 /** Opens the 08:10 to 08:30 connection, and starts the app again offline at `time`. */
@@ -43,4 +43,19 @@ test('keeps it dismissed after a restart', async () => {
   await restartApp(app);
 
   expect(screen.queryByText('On your way to Thun')).toBeNull();
+});
+
+test('keeps refreshing the list of Home while it and the lead refresh at different times', async () => {
+  const connections = ['08:00', '08:20'].map((depart) => buildDirectConnection({ depart }));
+  const timetableApi = createScriptedTimetableApi({ connections });
+  await renderApp({ now: '2027-01-11T07:00:30Z', profile: buildHabitProfile(), timetableApi });
+  await openConnection();
+  await pressControl('Back');
+  await advanceTime(20_000);
+  await advanceTime(15_000);
+  timetableApi.getConnections.mockClear();
+
+  await advanceTime(150_000);
+
+  expect(timetableApi.getConnections).toHaveBeenCalledTimes(3);
 });

@@ -5,7 +5,16 @@ import {
   updateOpenedConnection,
 } from '../../../src/store/openedConnectionsSlice';
 import { clearHistory } from '../../../src/store/tripActions';
-import { BERN, buildDirectConnection, buildEndpoint, THUN, toInstant } from '../../support/builders';
+import {
+  BERN,
+  buildConnection,
+  buildDirectConnection,
+  buildEndpoint,
+  buildLeg,
+  buildWalk,
+  THUN,
+  toInstant,
+} from '../../support/builders';
 
 /** Opens a connection with `id` that departs at 08:10 and is planned to arrive at 08:30. */
 function openAt(store: AppStore, time: string, id: string, arriveDelay = 0): void {
@@ -58,6 +67,17 @@ test('updates a connection and keeps its endpoints', () => {
   expect(store.getState().openedConnections).toMatchObject([
     { connection: { legs: [{ platform: '9' }] }, origin: { name: 'Bern' }, fetchedAt: '2027-01-11T07:01:00.000Z' },
   ]);
+});
+
+test('ignores an update of the same rides with another walk', () => {
+  const store = createStore();
+  openAt(store, '08:00', 'first');
+  const { openedConnections } = store.getState();
+  const connection = { ...buildConnection(buildWalk({ depart: '08:02', arrive: '08:10' }), buildLeg()), id: 'first' };
+
+  store.dispatch(updateOpenedConnection({ connection, fetchedAt: toInstant('08:01') }));
+
+  expect(store.getState().openedConnections).toBe(openedConnections);
 });
 
 test.each([

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getMinutesUntil } from '../../domain/time/duration';
 import { getZurichDayOffset } from '../../domain/time/zurichTime';
-import { getBoardingTime } from '../../domain/timetable/connectionTimes';
+import { getBoardingTime, hasDeparted } from '../../domain/timetable/connectionTimes';
 import { getBoardingLeg, getRides } from '../../domain/timetable/rides';
 import { getConnectionProblem } from '../../domain/timetable/transfers';
 import type { Connection } from '../../domain/timetable/types';
@@ -34,8 +34,8 @@ function Countdown({ connection }: ConnectionProps): ReactElement {
   const text = useClockValue((now) => {
     const minutes = getMinutesUntil(getBoardingTime(connection), now);
     const parts = getZurichDayOffset(departPlanned, now) === 0 ? [] : [formatDay(departPlanned)];
-    if (minutes < 0) parts.push(t('departed'));
-    else if (minutes === 0) parts.push(t('now'));
+    if (hasDeparted(connection, now)) parts.push(t('departed'));
+    else if (minutes <= 0) parts.push(t('now'));
     else if (minutes <= MAX_COUNTDOWN_MINUTES) parts.push(t('countdown', { duration: formatDuration(minutes) }));
     return parts.join(' · ');
   });

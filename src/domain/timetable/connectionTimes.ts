@@ -1,6 +1,6 @@
 import { getMinutesBetween, getMinutesUntil, type IsoInstant } from '../time/duration';
 import { getExpectedArrival, getExpectedDeparture } from './delay';
-import { getBoardingLeg } from './rides';
+import { getBoardingLeg, hasRide } from './rides';
 import type { Connection, Leg } from './types';
 
 export function getPlannedMinutes({ departPlanned, arrivePlanned }: Leg | Connection): number {
@@ -22,8 +22,12 @@ export function getLeaveTime(connection: Connection): IsoInstant {
   return firstLeg.mode === 'walk' ? firstLeg.departPlanned : getExpectedDeparture(firstLeg);
 }
 
-/** Realtime values are whole minutes, so a vehicle counts as present until its minute has ended. */
+/**
+ * Realtime values are whole minutes, so a vehicle counts as present until its minute has ended. A walk can start at
+ * any time, so it lasts until its planned arrival.
+ */
 export function hasDeparted(connection: Connection, now: Date): boolean {
+  if (!hasRide(connection)) return hasArrived(connection, now);
   return getMinutesUntil(getBoardingTime(connection), now) < 0;
 }
 

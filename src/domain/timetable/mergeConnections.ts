@@ -1,5 +1,5 @@
 import { hasArrived } from './connectionTimes';
-import { getBoardingLeg, getRides, isRide } from './rides';
+import { getBoardingLeg, getRides, hasRide, isRide } from './rides';
 import type { Connection, Ride } from './types';
 
 /** The platform that the rider was first shown, while the current one differs from it. */
@@ -56,9 +56,7 @@ export function carryOverRideState(previous: Connection[], next: Connection[]): 
 export function getStartedConnections(connections: Connection[], now: Date): Connection[] {
   return connections.filter(
     (connection) =>
-      connection.legs.some(isRide) &&
-      Date.parse(connection.departPlanned) <= now.getTime() &&
-      !hasArrived(connection, now),
+      hasRide(connection) && Date.parse(connection.departPlanned) <= now.getTime() && !hasArrived(connection, now),
   );
 }
 

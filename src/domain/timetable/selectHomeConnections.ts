@@ -1,4 +1,5 @@
 import { hasArrived, hasDeparted, hasLeaveTimePassed } from './connectionTimes';
+import { hasRide } from './rides';
 import { isConnectionFeasible } from './transfers';
 import type { Connection } from './types';
 
@@ -23,7 +24,7 @@ export function selectHomeConnections(
   const available = keepsDeparted ? [...underWay, ...upcoming] : upcoming;
   const feasible = upcoming.filter(isConnectionFeasible);
   const lead =
-    feasible.find((connection) => !hasLeaveTimePassed(connection, now)) ??
+    feasible.find((connection) => !hasRide(connection) || !hasLeaveTimePassed(connection, now)) ??
     feasible.at(-1) ??
     upcoming.at(0) ??
     available.at(-1);

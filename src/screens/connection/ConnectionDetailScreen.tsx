@@ -11,7 +11,7 @@ import { NoticeCard } from '../../components/transit/NoticeCard';
 import { useConnectionTexts } from '../../components/transit/useConnectionTexts';
 import { findPlace } from '../../domain/profile/places';
 import type { IsoInstant } from '../../domain/time/duration';
-import { getBoardingLeg, isRide } from '../../domain/timetable/rides';
+import { getBoardingLeg, hasRide } from '../../domain/timetable/rides';
 import type { Endpoint } from '../../domain/timetable/types';
 import { useRefreshedConnection } from '../../hooks/queries/useRefreshedConnection';
 import { useRelatedDisruptions } from '../../hooks/queries/useRelatedDisruptions';
@@ -59,7 +59,7 @@ export function ConnectionDetailScreen({ route, navigation }: ScreenProps<'Conne
   return (
     <StackPage
       headerAction={
-        connection.legs.some(isRide) && (
+        hasRide(connection) && (
           <IconButton icon="share-outline" accessibilityLabel={t('share')} onPress={shareConnection} />
         )
       }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { IsoInstant } from '../../domain/time/duration';
 import { hasDeparted } from '../../domain/timetable/connectionTimes';
 import { joinConnections } from '../../domain/timetable/mergeConnections';
-import { isRide } from '../../domain/timetable/rides';
+import { hasRide } from '../../domain/timetable/rides';
 import type { Connection } from '../../domain/timetable/types';
 import type { Journey, SearchTime } from '../../hooks/queries/fetchConnectionList';
 import { useSearchConnections } from '../../hooks/queries/useSearchConnections';
@@ -60,7 +60,7 @@ export function useSearchResults(journey: Journey | null, time: SearchTime): Sea
     queries.some((query, index) => query.isPending && pageTimes[index].isArrivalTime === isArrivalTime);
 
   // A page starts at the time of the outermost connection, so that another one in the same minute is not lost.
-  const withRides = connections.filter((connection) => connection.legs.some(isRide));
+  const withRides = connections.filter(hasRide);
   const firstArrival = withRides
     .map((connection) => connection.arrivePlanned)
     .sort()

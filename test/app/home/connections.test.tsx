@@ -131,6 +131,15 @@ test('offers to include boats when only a boat gets there', async () => {
   expect(getDepartureTimes()).toEqual(['08:10']);
 });
 
+test('keeps leading with a walk until the next refresh replaces it', async () => {
+  const walk = buildConnection(buildWalk({ depart: '08:00', arrive: '08:09' }));
+  await renderHome([walk], { now: '2027-01-11T07:00:50Z' });
+
+  await advanceTime(15_000);
+
+  expect(screen.getByText('Leave now')).toBeOnTheScreen();
+});
+
 describe('refreshing', () => {
   test('requests the connections every minute', async () => {
     const { timetableApi } = await renderHome([buildDirectConnection()]);

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { roundPosition, type Position } from '../domain/geometry/position';
 import { findReachedDestination, isArrivalLogged, mergeOpenings } from '../domain/profile/arrivals';
+import { createPlaceEndpoint } from '../domain/profile/createPlaceEndpoint';
 import { createLearnedPlace, findPlace } from '../domain/profile/places';
 import { createTripEvent } from '../domain/profile/tripEvents';
 import type { HomeOpening, TripEvent } from '../domain/profile/types';
@@ -65,9 +66,13 @@ export function deleteTripEvent(eventId: string): AppThunk {
 }
 
 function logArrival(previous: HomeOpening, current: HomeOpening): AppThunk {
-  return (dispatch) => {
-    const destination = findReachedDestination(previous, current);
-    if (destination === undefined) return;
+  return (dispatch, getState) => {
+    const reached = findReachedDestination(previous, current);
+    if (reached === undefined) return;
+    // A tap on the way back creates a Place at the same position, but with the last stop of that connection.
+    const { places } = getState();
+    const place = findPlace(places, reached) ?? findPlace(places, { ...reached, stopId: null });
+    const destination = place ? createPlaceEndpoint(place) : reached;
     const tripTime = new Date(previous.openedAt);
     const origin = previous.position;
     dispatch(logTrip({ origin, destination, tripTime, connectionId: null, source: 'arrival', now: tripTime }));

@@ -141,6 +141,15 @@ test('creates a learned Place on arrival at an offered way back', () => {
   expect(store.getState().places).toMatchObject([{ kind: 'learned', label: 'Thun' }]);
 });
 
+test('logs an arrival for the Place at the end of the way back, whatever its stop', () => {
+  const store = createStore({ places: [HOME] });
+  openHome(store, OFFICE_POSITION, '27T18:00', [{ ...HOME, stopId: 'nearest bus stop' }]);
+
+  openHome(store, HOME, '28T07:30');
+
+  expect(store.getState()).toMatchObject({ places: [HOME], tripEvents: [ARRIVAL_AT_HOME] });
+});
+
 test('does not create a deleted Place again', () => {
   const store = createStoreAfterOffer();
   store.dispatch(deletePlace('home'));

@@ -1,6 +1,13 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
+import { StackPage } from '../components/pages/StackPage';
 import { useDependencies } from '../hooks/useDependencies';
 import { ConnectionDetailScreen } from '../screens/connection/ConnectionDetailScreen';
 import { StopDeparturesScreen } from '../screens/departures/StopDeparturesScreen';
@@ -19,7 +26,9 @@ import { NoticeScreen } from '../screens/traffic/NoticeScreen';
 import { TripScreen } from '../screens/trip/TripScreen';
 import { useTheme } from '../theme/useTheme';
 import type { StackParamList } from './routes';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { TabNavigator } from './TabNavigator';
+import { useReturnToHome } from './useReturnToHome';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
@@ -37,9 +46,19 @@ function useNavigationTheme(): Theme {
 
 export function RootNavigator({ onReady }: { onReady(): void }): ReactElement {
   const { formSheet } = useDependencies();
+  const navigationRef = useNavigationContainerRef<StackParamList>();
+  useReturnToHome(navigationRef);
   return (
-    <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }} onReady={onReady}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={useNavigationTheme()}
+      documentTitle={{ enabled: false }}
+      onReady={onReady}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenErrorBoundary Page={StackPage}>{children}</ScreenErrorBoundary>}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="OriginPicker" component={OriginPickerScreen} />

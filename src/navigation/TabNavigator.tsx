@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
+import { TabPage } from '../components/pages/TabPage';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -10,6 +11,7 @@ import { TrafficScreen } from '../screens/traffic/TrafficScreen';
 import { TYPOGRAPHY } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 import type { TabParamList } from './routes';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
@@ -22,6 +24,7 @@ export function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Tabs.Navigator
+      screenLayout={({ children }) => <ScreenErrorBoundary Page={TabPage}>{children}</ScreenErrorBoundary>}
       screenOptions={({ route }) => ({
         headerShown: false,
         title: t(`tabs.${route.name}`),

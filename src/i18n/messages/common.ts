@@ -12,6 +12,7 @@ export const commonMessages = defineMessages({
     updatedAt: 'Updated {{time}}',
     saveFailed: 'Your latest changes could not be saved on this phone',
     storageUnreadable: 'Some saved data could not be read. It is kept, but changes to it are not saved.',
+    screenFailed: 'Something went wrong on this screen',
     noInternet: 'No internet connection',
     errors: {
       offline: 'The service cannot be reached',
@@ -35,6 +36,7 @@ export const commonMessages = defineMessages({
     saveFailed: 'Deine letzten Änderungen konnten auf diesem Handy nicht gespeichert werden',
     storageUnreadable:
       'Ein Teil deiner Daten ist nicht lesbar. Er bleibt erhalten, aber Änderungen daran werden nicht gespeichert.',
+    screenFailed: 'Auf dieser Seite ist etwas schiefgelaufen',
     noInternet: 'Keine Internetverbindung',
     errors: {
       offline: 'Keine Verbindung zum Dienst',
@@ -53,11 +55,12 @@ export const commonMessages = defineMessages({
     cancel: 'Annuler',
     retry: 'Réessayer',
     loading: 'Chargement',
-    offlineBanner: 'Hors ligne – horaires de {{time}}',
+    offlineBanner: 'Hors ligne – mise à jour\u00a0: {{time}}',
     updatedAt: 'Mise à jour\u00a0: {{time}}',
     saveFailed: 'Vos dernières modifications n’ont pas pu être enregistrées sur ce téléphone',
     storageUnreadable:
       'Certaines données sont illisibles. Elles sont conservées, mais leurs modifications ne sont pas enregistrées.',
+    screenFailed: 'Un problème est survenu sur cet écran',
     noInternet: 'Pas de connexion Internet',
     errors: {
       offline: 'Le service est injoignable',
@@ -76,10 +79,11 @@ export const commonMessages = defineMessages({
     cancel: 'Annulla',
     retry: 'Riprova',
     loading: 'Caricamento',
-    offlineBanner: 'Offline – orari aggiornati: {{time}}',
+    offlineBanner: 'Offline – ultimo aggiornamento: {{time}}',
     updatedAt: 'Aggiornato: {{time}}',
     saveFailed: 'Non è stato possibile salvare le ultime modifiche su questo telefono',
     storageUnreadable: 'Alcuni dati non sono leggibili. Vengono conservati, ma le loro modifiche non sono salvate.',
+    screenFailed: 'Si è verificato un problema in questa schermata',
     noInternet: 'Nessuna connessione a Internet',
     errors: {
       offline: 'Il servizio non è raggiungibile',

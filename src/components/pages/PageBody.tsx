@@ -21,7 +21,6 @@ export function PageBody(props: PageBodyProps & { bottomInset: number }): ReactE
       {isScrollable ? (
         <ScrollView
           refreshControl={refreshControl}
-          automaticallyAdjustKeyboardInsets
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={[styles.content, { paddingBottom }]}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACING } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useTheme';
@@ -25,7 +25,8 @@ export function StackPage({ title, headerAction, footer, ...bodyProps }: StackPa
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   return (
-    <View style={[styles.page, { paddingTop: insets.top }]}>
+    // An edge-to-edge Android window does not shrink for the keyboard, so both platforms need the padding.
+    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
       <View style={styles.header}>
         <IconButton icon="chevron-back" accessibilityLabel={t('back')} onPress={() => navigation.goBack()} />
         {title ? (
@@ -39,7 +40,7 @@ export function StackPage({ title, headerAction, footer, ...bodyProps }: StackPa
       {footer ? (
         <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.large) }]}>{footer}</View>
       ) : null}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

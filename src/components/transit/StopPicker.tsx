@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
 import { MAX_STOP_QUERY_LENGTH } from '../../domain/timetable/stopQuery';
@@ -6,6 +6,7 @@ import type { Endpoint } from '../../domain/timetable/types';
 import { SPACING } from '../../theme/tokens';
 import { TextField } from '../TextField';
 import { StopSuggestions } from './StopSuggestions';
+import { useTypedQuery } from './useTypedQuery';
 
 export const STOP_INPUT_PROPS = {
   autoCorrect: false,
@@ -25,7 +26,7 @@ interface StopPickerProps {
 /** A stop field with its suggestions, for the body of a page. */
 export function StopPicker({ includesPlaces, onSelect, children }: StopPickerProps): ReactElement {
   const { t } = useTranslation('search');
-  const [query, setQuery] = useState('');
+  const query = useTypedQuery();
   return (
     <View style={styles.picker}>
       <TextField
@@ -33,10 +34,11 @@ export function StopPicker({ includesPlaces, onSelect, children }: StopPickerPro
         autoFocus
         label={t('stop')}
         placeholder={t('stopPlaceholder')}
-        value={query}
-        onChangeText={setQuery}
+        value={query.text}
+        onChangeText={query.setText}
+        onSubmitEditing={query.submitText}
       />
-      {query === '' && children}
+      {query.text === '' && children}
       <StopSuggestions query={query} includesPlaces={includesPlaces} onSelect={onSelect} />
     </View>
   );

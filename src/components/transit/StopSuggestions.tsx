@@ -1,14 +1,14 @@
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getDistanceMeters } from '../../domain/geometry/position';
 import { createPlaceEndpoint } from '../../domain/profile/createPlaceEndpoint';
+import type { Place } from '../../domain/profile/types';
 import { createStopEndpoint } from '../../domain/timetable/endpoint';
-import { isSearchableQuery, matchesQuery } from '../../domain/timetable/stopQuery';
+import { equalsQuery, isSearchableQuery, matchesQuery } from '../../domain/timetable/stopQuery';
 import type { Endpoint, Stop } from '../../domain/timetable/types';
-import { useNearbyStops } from '../../hooks/queries/useNearbyStops';
-import { useStopSearch } from '../../hooks/queries/useStopSearch';
-import { useDeviceLocation } from '../../hooks/useDeviceLocation';
+import { useStopSearch, type StopSearch } from '../../hooks/queries/useStopSearch';
+import { useDeviceOrigin, type DeviceOrigin } from '../../hooks/useDeviceOrigin';
 import { useNetworkStatus } from '../../hooks/useNetworkStatus';
 import { useFormatters } from '../../i18n/useFormatters';
 import { hasErrorKind } from '../../services/http/ServiceError';
@@ -20,9 +20,10 @@ import { ListRow } from '../ListRow';
 import { Section } from '../Section';
 import { Skeleton, SkeletonBlock } from '../Skeleton';
 import { getPlaceIcon } from './getPlaceIcon';
+import type { TypedQuery } from './useTypedQuery';
 
 interface StopSuggestionsProps {
-  query: string;
+  query: TypedQuery;
   /** Whether the rider's Places are offered besides stops. */
   includesPlaces: boolean;
   onSelect(endpoint: Endpoint): void;
@@ -46,10 +47,10 @@ function StopRow({ stop, value, onSelect }: SelectionProps & { stop: Stop; value
   );
 }
 
-function StopResults({ query, onSelect }: SelectionProps & { query: string }): ReactElement {
+function StopResults({ search, onSelect }: SelectionProps & { search: StopSearch }): ReactElement {
   const { t } = useTranslation('search');
   const { isOnline } = useNetworkStatus();
-  const { data: stops, error, refetch } = useStopSearch(query);
+  const { stops, error, refetch } = search;
   if (!isOnline || hasErrorKind(error, 'offline')) {
     const retryAction = { label: t('retry', { ns: 'common' }), onPress: () => void refetch() };
     return <EmptyState illustration="offline" title={t('offline')} action={retryAction} />;
@@ -78,28 +79,29 @@ function StopResults({ query, onSelect }: SelectionProps & { query: string }): R
   );
 }
 
-function NearbyStops({ onSelect }: SelectionProps): ReactElement | null {
+function NearbyStops({ deviceOrigin, onSelect }: SelectionProps & { deviceOrigin: DeviceOrigin }): ReactElement {
   const { t } = useTranslation('search');
   const { formatDistance } = useFormatters();
-  const { fix } = useDeviceLocation();
-  const { data: stops } = useNearbyStops(fix);
-  if (fix === null || !stops?.length) return null;
+  const { position, nearbyStops } = deviceOrigin;
   return (
     <Section title={t('nearbyStops')}>
-      {stops.slice(0, MAX_NEARBY_STOP_COUNT).map((stop) => (
-        <StopRow key={stop.id} stop={stop} value={formatDistance(getDistanceMeters(fix, stop))} onSelect={onSelect} />
+      {nearbyStops.slice(0, MAX_NEARBY_STOP_COUNT).map((stop) => (
+        <StopRow
+          key={stop.id}
+          stop={stop}
+          value={formatDistance(getDistanceMeters(position, stop))}
+          onSelect={onSelect}
+        />
       ))}
     </Section>
   );
 }
 
-function MatchingPlaces({ query, onSelect }: SelectionProps & { query: string }): ReactElement | null {
+function PlaceRows({ places, onSelect }: SelectionProps & { places: Place[] }): ReactElement {
   const { t } = useTranslation('search');
-  const places = useAppSelector((state) => state.places).filter((place) => matchesQuery(place.label, query));
   const savedPlaces = places.filter((place) => place.kind !== 'learned');
   const newestLearnedPlaces = places.filter((place) => place.kind === 'learned').reverse();
   const shownPlaces = [...savedPlaces, ...newestLearnedPlaces].slice(0, Math.max(MAX_PLACE_COUNT, savedPlaces.length));
-  if (shownPlaces.length === 0) return null;
   return (
     <Section title={t('places')}>
       {shownPlaces.map((place) => (
@@ -118,14 +120,34 @@ function MatchingPlaces({ query, onSelect }: SelectionProps & { query: string })
 
 /** Autocomplete for `query`; Places and nearby stops while it is too short to search. */
 export function StopSuggestions({ query, includesPlaces, onSelect }: StopSuggestionsProps): ReactElement {
+  const { t } = useTranslation('search');
+  const deviceOrigin = useDeviceOrigin();
+  const search = useStopSearch(query.text);
+  const allPlaces = useAppSelector((state) => state.places);
+  const places = includesPlaces ? allPlaces.filter((place) => matchesQuery(place.label, query.text)) : [];
+
+  // The search key chooses the Place with that label, else the first stop as soon as it is known.
+  const namedPlace = places.find((place) => equalsQuery(place.label, query.text));
+  const firstStop = search.isCurrent ? search.stops?.at(0) : undefined;
+  const selectBestMatch = useEffectEvent(() => {
+    if (namedPlace) onSelect(createPlaceEndpoint(namedPlace));
+    else if (firstStop) onSelect(createStopEndpoint(firstStop));
+  });
+  const canSelect = query.isSubmitted && (namedPlace ?? firstStop) !== undefined;
+  useEffect(() => {
+    if (canSelect) selectBestMatch();
+  }, [canSelect]);
+
+  function renderStops(): ReactNode {
+    if (isSearchableQuery(query.text)) return <StopResults search={search} onSelect={onSelect} />;
+    if (deviceOrigin?.nearbyStops.length) return <NearbyStops deviceOrigin={deviceOrigin} onSelect={onSelect} />;
+    return places.length === 0 && <EmptyState illustration="station" title={t('typeStop')} />;
+  }
+
   return (
     <View>
-      {includesPlaces && <MatchingPlaces query={query} onSelect={onSelect} />}
-      {isSearchableQuery(query) ? (
-        <StopResults query={query} onSelect={onSelect} />
-      ) : (
-        <NearbyStops onSelect={onSelect} />
-      )}
+      {places.length > 0 && <PlaceRows places={places} onSelect={onSelect} />}
+      {renderStops()}
     </View>
   );
 }

@@ -17,6 +17,11 @@ function foldText(text: string): string {
     .toLowerCase();
 }
 
+/** Whether `name` is `query`, ignoring case, accents and extra white space. */
+export function equalsQuery(name: string, query: string): boolean {
+  return foldText(name) === foldText(query);
+}
+
 /** Whether `name` contains `query`, ignoring case, accents and extra white space. */
 export function matchesQuery(name: string, query: string): boolean {
   return foldText(name).includes(foldText(query));

@@ -21,11 +21,15 @@ function EndpointInput({ form, field }: { form: SearchForm; field: EndpointField
       <LabeledInput
         {...STOP_INPUT_PROPS}
         ref={inputRef}
+        // Android shows no keyboard for a `focus()` call before the page is attached to the window.
+        autoFocus={isActive}
         label={t(field === 'origin' ? 'from' : 'to')}
-        value={isActive ? form.query : (name ?? '')}
+        value={isActive ? form.query.text : (name ?? '')}
         placeholder={name ?? t('stopPlaceholder')}
         onFocus={() => !isActive && form.editField(field)}
-        onChangeText={form.setQuery}
+        // A keyboard can commit its pending word after the field has lost the focus.
+        onChangeText={(text) => isActive && form.query.setText(text)}
+        onSubmitEditing={form.query.submitText}
       />
     </View>
   );

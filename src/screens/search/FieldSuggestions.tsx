@@ -12,7 +12,7 @@ export function FieldSuggestions({ form, field }: { form: SearchForm; field: End
   const deviceOrigin = useDeviceOrigin();
   return (
     <View style={{ paddingTop: SPACING.tiny }}>
-      {field === 'origin' && form.query === '' && deviceOrigin && (
+      {field === 'origin' && form.query.text === '' && deviceOrigin && (
         <ListRow
           icon="navigate-outline"
           title={t('currentLocation')}

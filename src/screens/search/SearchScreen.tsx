@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
@@ -64,6 +65,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
   }
 
   const canCancelEditing = activeField !== null && origin !== null && destination !== null;
+  usePreventRemove(canCancelEditing, () => form.editField(null));
   const showsToast = activeField === null && results.error !== null && results.connections.length > 0;
   return (
     <StackPage
@@ -79,7 +81,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
       {activeField === null ? (
         <SearchOptions form={form} onPickTime={pickTime} />
       ) : (
-        <FieldSuggestions form={form} field={activeField} />
+        <FieldSuggestions key={activeField} form={form} field={activeField} />
       )}
       {activeField === null && journey !== null && (
         <ResultList form={form} results={results} onOpenConnection={openResult} onPickTime={pickTime} />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTypedQuery, type TypedQuery } from '../../components/transit/useTypedQuery';
 import { getDefaultModes } from '../../domain/profile/getDefaultModes';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time/duration';
 import { TRANSPORT_MODES, type TransportMode } from '../../domain/timetable/modes';
@@ -17,11 +18,10 @@ export interface SearchForm {
   /** The field whose suggestions are shown; null while the results are. */
   activeField: EndpointField | null;
   /** The text typed into `activeField`. */
-  query: string;
+  query: TypedQuery;
   time: SearchTime;
   modes: TransportMode[];
   editField(field: EndpointField | null): void;
-  setQuery(query: string): void;
   selectEndpoint(field: EndpointField, endpoint: Endpoint): void;
   swapEndpoints(): void;
   setTime(time: SearchTime): void;
@@ -53,13 +53,13 @@ export function useSearchForm(params: StackParamList['Search'] = {}): SearchForm
   });
   const endpoints = { ...chosen, origin: chosen.origin === undefined ? defaultOrigin : chosen.origin };
   const [editedField, setEditedField] = useState<EndpointField | null>(null);
-  const [query, setQuery] = useState('');
+  const query = useTypedQuery();
   const [time, setTime] = useState<SearchTime>({ dateTime: params.departAt ?? null, isArrivalTime: false });
   const [modes, setModes] = useState(() => getDefaultModes(settings));
 
   function editField(field: EndpointField | null): void {
     setEditedField(field);
-    setQuery('');
+    query.setText('');
   }
 
   return {
@@ -69,7 +69,6 @@ export function useSearchForm(params: StackParamList['Search'] = {}): SearchForm
     time,
     modes,
     editField,
-    setQuery,
     setTime,
     selectEndpoint(field, endpoint) {
       if (field === 'origin' && endpoint.name !== '') dispatch(updateSettings({ lastOrigin: endpoint }));

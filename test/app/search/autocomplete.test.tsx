@@ -94,3 +94,9 @@ test('does not call a stop unknown when the provider is busy', async () => {
   expect(screen.getByText('The service is busy right now')).toBeOnTheScreen();
   expect(screen.queryByText('No stop has that name')).toBeNull();
 });
+
+test('says what to type when it has nothing to offer', async () => {
+  await openSearch();
+
+  expect(screen.getByText('Type the name of a station or stop')).toBeOnTheScreen();
+});

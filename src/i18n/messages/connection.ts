@@ -19,7 +19,7 @@ export const connectionMessages = defineMessages({
     editPlace: 'Edit place',
   },
   de: {
-    title: '{{origin}} nach {{destination}}',
+    title: '{{origin}} – {{destination}}',
     stops_one: '{{count}} Halt',
     stops_other: '{{count}} Halte',
     nonstop: 'Ohne Halt',

@@ -42,7 +42,7 @@ export const departuresMessages = defineMessages({
     allModes: 'Tous',
     showAllModes: 'Voir tous les départs',
     noDepartures: 'Aucun départ dans les prochaines 24\u00a0heures',
-    searchFromHere: 'Chercher un trajet d’ici',
+    searchFromHere: 'Chercher un trajet depuis ici',
     showStopsHint: 'Affiche tous les arrêts',
     yourStop: 'Votre arrêt',
     earlierStops_one: '{{count}} arrêt précédent',

@@ -99,7 +99,7 @@ export const placesMessages = defineMessages({
     saveTitle: 'Enregistrer le lieu',
     editTitle: 'Modifier le lieu',
     saveStop: 'Enregistrer {{stop}}',
-    savedAs: 'Enregistré comme «\u00a0{{label}}\u00a0»',
+    savedAs: 'Enregistré sous «\u00a0{{label}}\u00a0»',
     customName: 'Autre nom',
     name: 'Nom',
     labelErrors: {

@@ -48,7 +48,7 @@ export const settingsMessages = defineMessages({
     linkFailed: 'The link could not be opened',
     privacy: 'Your privacy',
     privacyDetail:
-      'Your places and history stay on this phone. To answer a request, these services receive its stops, the map area or your position, rounded to about 10\u00a0m. There is no account and no tracking by Perron.',
+      'Your places and history stay on this phone. To answer a request, these services receive its stops, the map area or your position, rounded to about 10\u00a0m. Perron needs no account and does not track you.',
   },
   de: {
     title: 'Einstellungen',
@@ -63,7 +63,7 @@ export const settingsMessages = defineMessages({
     tripCount_one: '{{countText}} Reise',
     tripCount_other: '{{countText}} Reisen',
     emptyHistory: 'Gesuchte und gemachte Reisen erscheinen hier',
-    searchTrip: 'Reise suchen',
+    searchTrip: 'Verbindung suchen',
     learningOff: 'Ohne Lernen werden keine Reisen gespeichert',
     turnOnLearning: 'Lernen einschalten',
     unknownPlace: 'Unbekannter Ort',
@@ -97,7 +97,7 @@ export const settingsMessages = defineMessages({
     linkFailed: 'Der Link konnte nicht geöffnet werden',
     privacy: 'Deine Privatsphäre',
     privacyDetail:
-      'Deine Orte und dein Verlauf bleiben auf diesem Handy. Für eine Abfrage erhalten diese Dienste die Haltestellen, den Kartenausschnitt oder deinen auf etwa 10\u00a0m gerundeten Standort. Perron hat kein Konto und kein Tracking.',
+      'Deine Orte und dein Verlauf bleiben auf diesem Handy. Für eine Abfrage erhalten diese Dienste die Haltestellen, den Kartenausschnitt oder deinen auf etwa 10\u00a0m gerundeten Standort. Perron kommt ohne Konto und ohne Tracking aus.',
   },
   fr: {
     title: 'Réglages',
@@ -127,7 +127,7 @@ export const settingsMessages = defineMessages({
     clearAll: 'Tout effacer',
     clearQuestion: 'Effacer tout l’historique\u00a0?',
     clearConsequence:
-      'Vos trajets, lieux appris et correspondances récentes sont définitivement effacés de ce téléphone. Les lieux enregistrés et les réglages sont conservés.',
+      'Vos trajets, lieux appris et relations récentes sont définitivement effacés de ce téléphone. Les lieux enregistrés et les réglages sont conservés.',
     clearHistory: 'Effacer l’historique',
     defaultFilters: 'Filtres par défaut',
     transportModes: 'Moyens de transport',
@@ -138,7 +138,7 @@ export const settingsMessages = defineMessages({
     dataSources: 'Sources des données',
     sources: {
       openData: 'Horaires, retards et informations trafic',
-      routing: 'Correspondances, départs et véhicules en direct',
+      routing: 'Relations, départs et véhicules en direct',
       sharing: 'Voitures et vélos partagés, de l’Office fédéral de l’énergie',
       tracks: 'Tracés © les contributeurs d’OpenStreetMap',
       baseMap: 'Fond de carte © Google',
@@ -146,7 +146,7 @@ export const settingsMessages = defineMessages({
     linkFailed: 'Le lien n’a pas pu être ouvert',
     privacy: 'Votre vie privée',
     privacyDetail:
-      'Vos lieux et votre historique restent sur ce téléphone. Pour répondre à une demande, ces services reçoivent les arrêts, la zone de la carte ou votre position, arrondie à environ 10\u00a0m. Perron n’a ni compte ni suivi.',
+      'Vos lieux et votre historique restent sur ce téléphone. Pour répondre à une demande, ces services reçoivent les arrêts, la zone de la carte ou votre position, arrondie à environ 10\u00a0m. Perron fonctionne sans compte et sans traçage.',
   },
   it: {
     title: 'Impostazioni',
@@ -195,6 +195,6 @@ export const settingsMessages = defineMessages({
     linkFailed: 'Impossibile aprire il link',
     privacy: 'La tua privacy',
     privacyDetail:
-      'I tuoi luoghi e la cronologia restano su questo telefono. Per rispondere a una richiesta, questi servizi ricevono le fermate, l’area della mappa o la tua posizione, arrotondata a circa 10\u00a0m. Perron non ha account né tracciamento.',
+      'I tuoi luoghi e la cronologia restano su questo telefono. Per rispondere a una richiesta, questi servizi ricevono le fermate, l’area della mappa o la tua posizione, arrotondata a circa 10\u00a0m. Perron funziona senza account e senza tracciamento.',
   },
 });

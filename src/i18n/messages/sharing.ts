@@ -73,7 +73,7 @@ export const sharingMessages = defineMessages({
     bikes_one: '{{count}} vélo disponible',
     bikes_other: '{{count}} vélos disponibles',
     noBikes: 'Aucun vélo disponible',
-    outdated: 'peut-être périmé',
+    outdated: 'peut-être obsolète',
     walk: '{{distance}} · {{duration}} à pied',
     distanceAway: 'À {{distance}}',
     openApp: 'Ouvrir l’app {{provider}}',

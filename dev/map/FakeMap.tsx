@@ -9,8 +9,8 @@ import {
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { createProjection } from '../../src/domain/geometry/mercator';
+import { createMarkerRegistry } from '../../src/platform/map/createMarkerRegistry';
 import type { MapProps } from '../../src/platform/map/MapProps';
-import { useMarkerHandles } from '../../src/platform/map/useMarkerHandles';
 import { BaseMap } from './BaseMap';
 import { createCameraStore, type CameraState } from './createCameraStore';
 import { createDragGesture, createTapGesture, createWheelProps } from './createMapGestures';
@@ -21,7 +21,7 @@ export function FakeMap({ ref, initialCamera, padding, markers, polylines, ...ca
   // The window's size stands in for the view's until the first layout.
   const { width, height } = useWindowDimensions();
   const [camera] = useState(() => createCameraStore(initialCamera, padding, { width, height }));
-  const { createMarkerRef, moveMarker } = useMarkerHandles();
+  const [registry] = useState(createMarkerRegistry);
   const cameraState = useSyncExternalStore(camera.subscribe, camera.getState);
   const projection = createProjection(cameraState.viewport);
 
@@ -38,7 +38,7 @@ export function FakeMap({ ref, initialCamera, padding, markers, polylines, ...ca
   );
   useEffect(() => camera.cancelMotion, [camera]);
 
-  useImperativeHandle(ref, () => ({ moveCamera: camera.moveCamera, moveMarker }));
+  useImperativeHandle(ref, () => ({ moveCamera: camera.moveCamera, moveMarker: registry.moveMarker }));
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A browser reports a hidden tab as an empty view.
@@ -61,8 +61,8 @@ export function FakeMap({ ref, initialCamera, padding, markers, polylines, ...ca
         {markers.map((marker) => (
           <FakeMarker
             key={marker.id}
-            ref={createMarkerRef(marker.id)}
             marker={marker}
+            registry={registry}
             projection={projection}
             onPress={() => handleMarkerPress(marker.id)}
           />

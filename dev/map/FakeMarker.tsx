@@ -1,21 +1,24 @@
-import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import type { Projection } from '../../src/domain/geometry/mercator';
+import type { MarkerRegistry } from '../../src/platform/map/createMarkerRegistry';
 import type { MapMarker } from '../../src/platform/map/MapProps';
-import type { MarkerHandle } from '../../src/platform/map/useMarkerHandles';
 
 interface FakeMarkerProps {
-  ref: Ref<MarkerHandle>;
   marker: MapMarker;
+  registry: MarkerRegistry;
   projection: Projection;
   onPress(): void;
 }
 
-export function FakeMarker({ ref, marker, projection, onPress }: FakeMarkerProps): ReactElement {
+export function FakeMarker({ marker, registry, projection, onPress }: FakeMarkerProps): ReactElement {
   // As on a native marker, an imperative move lasts until the `position` prop changes its value.
   const positionKey = `${marker.position.lat},${marker.position.lon}`;
   const [move, setMove] = useState({ positionKey, position: marker.position });
-  useImperativeHandle(ref, () => ({ setPosition: (position) => setMove({ positionKey, position }) }), [positionKey]);
+  useEffect(
+    () => registry.addMarker(marker.id, (position) => setMove({ positionKey, position })),
+    [registry, marker.id, positionKey],
+  );
 
   const { x, y } = projection.projectPosition(move.positionKey === positionKey ? move.position : marker.position);
   const transform = [{ translateX: x - marker.size.width / 2 }, { translateY: y - marker.size.height / 2 }];

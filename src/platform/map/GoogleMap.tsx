@@ -1,14 +1,14 @@
-import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 import { useTheme } from '../../theme/useTheme';
 import { getBaseMapColors } from './baseMapColors';
 import { createMapStyle } from './createMapStyle';
+import { createMarkerRegistry } from './createMarkerRegistry';
 import { GoogleMarker } from './GoogleMarker';
 import { GooglePolyline } from './GooglePolyline';
 import type { MapProps } from './MapProps';
 import { useGoogleCamera } from './useGoogleCamera';
-import { useMarkerHandles } from './useMarkerHandles';
 import { MAX_ZOOM, MIN_ZOOM } from './zoomRange';
 
 export function GoogleMap({ ref, ...props }: MapProps): ReactElement {
@@ -16,8 +16,8 @@ export function GoogleMap({ ref, ...props }: MapProps): ReactElement {
   const { isDark } = useTheme();
   const mapView = useRef<MapView>(null);
   const { idleZoom, moveCamera, cameraProps } = useGoogleCamera(mapView, props);
-  const { createMarkerRef, moveMarker } = useMarkerHandles();
-  useImperativeHandle(ref, () => ({ moveCamera, moveMarker }));
+  const [registry] = useState(createMarkerRegistry);
+  useImperativeHandle(ref, () => ({ moveCamera, moveMarker: registry.moveMarker }));
 
   // A marker that changes its index is removed from the native map and added again, which flickers.
   const sortedMarkers = [...markers].sort((first, second) => (first.id < second.id ? -1 : 1));
@@ -50,7 +50,7 @@ export function GoogleMap({ ref, ...props }: MapProps): ReactElement {
         <GooglePolyline key={polyline.id} polyline={polyline} zoom={idleZoom} />
       ))}
       {sortedMarkers.map((marker) => (
-        <GoogleMarker key={marker.id} ref={createMarkerRef(marker.id)} marker={marker} />
+        <GoogleMarker key={marker.id} marker={marker} registry={registry} />
       ))}
     </MapView>
   );

@@ -1,22 +1,33 @@
-import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Marker, type MapMarker as NativeMarker } from 'react-native-maps';
 import { useTheme } from '../../theme/useTheme';
+import type { MarkerRegistry } from './createMarkerRegistry';
 import { createLatLng } from './googleGeometry';
 import type { MapMarker } from './MapProps';
-import type { MarkerHandle } from './useMarkerHandles';
 
 interface GoogleMarkerProps {
-  ref: Ref<MarkerHandle>;
   marker: MapMarker;
+  registry: MarkerRegistry;
 }
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 /** Long enough for the first layout of the content and for its icon font. */
 const INITIAL_TRACKING_MS = 500;
 
+/** Each poll and each pan creates all markers again, most of them with the same values. */
+function hasSameMarker({ marker: previous }: GoogleMarkerProps, { marker: next }: GoogleMarkerProps): boolean {
+  return (
+    previous.contentKey === next.contentKey &&
+    previous.position.lat === next.position.lat &&
+    previous.position.lon === next.position.lon &&
+    previous.zIndex === next.zIndex &&
+    previous.accessibilityLabel === next.accessibilityLabel
+  );
+}
+
 /** Google Maps shows a bitmap of the content. It is a child view because `image` and `icon` do not load on iOS. */
-export function GoogleMarker({ ref, marker }: GoogleMarkerProps): ReactElement {
+export const GoogleMarker = memo(function GoogleMarker({ marker, registry }: GoogleMarkerProps): ReactElement {
   const { isDark } = useTheme();
   const nativeMarker = useRef<NativeMarker>(null);
   // A marker that tracks view changes takes a new bitmap on every frame.
@@ -31,9 +42,10 @@ export function GoogleMarker({ ref, marker }: GoogleMarkerProps): ReactElement {
     if (!isTracking) nativeMarker.current?.redraw();
   }, [isTracking, marker.contentKey, isDark]);
 
-  useImperativeHandle(ref, () => ({
-    setPosition: (position) => nativeMarker.current?.setCoordinates(createLatLng(position)),
-  }));
+  useEffect(
+    () => registry.addMarker(marker.id, (position) => nativeMarker.current?.setCoordinates(createLatLng(position))),
+    [registry, marker.id],
+  );
 
   return (
     <Marker
@@ -51,4 +63,4 @@ export function GoogleMarker({ ref, marker }: GoogleMarkerProps): ReactElement {
       </View>
     </Marker>
   );
-}
+}, hasSameMarker);

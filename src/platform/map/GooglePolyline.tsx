@@ -23,6 +23,8 @@ export function GooglePolyline({ polyline, zoom }: GooglePolylineProps): ReactEl
   const dashLength = width * getDashUnitsPerPoint(path[0].lat, zoom);
   return (
     <Polyline
+      // Neither platform removes the dash pattern of a mounted polyline.
+      key={isDashed ? 'dashed' : 'solid'}
       coordinates={path.map(createLatLng)}
       strokeColor={color}
       strokeWidth={width}

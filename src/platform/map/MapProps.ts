@@ -8,7 +8,7 @@ export interface MapMarker {
   /** The fixed size of `content`, which is centred on `position`. */
   size: Size;
   content: ReactElement;
-  /** The map draws `content` again only when this value changes. */
+  /** The map applies `content` and `size` again only when this value changes. */
   contentKey: string;
   zIndex: number;
   accessibilityLabel: string;

@@ -68,6 +68,8 @@ export function useGoogleCamera(mapView: RefObject<MapView | null>, props: MapPr
       paddingAdjustmentBehavior: 'never',
       onLayout: ({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height }),
       onMapReady() {
+        // Android sends this event again whenever the rider returns from another screen.
+        if (isReady) return;
         // The map takes `initialCamera` before its padding, and Android takes no camera command before this event.
         mapView.current?.setCamera(createGoogleCamera(latestMove.current.camera));
         latestMove.current.endMs = 0;

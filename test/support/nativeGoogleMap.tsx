@@ -1,10 +1,15 @@
 // Plays the native side of the production map.
-import { act, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 import type { Region } from 'react-native-maps';
 import type { ReactTestInstance } from 'react-test-renderer';
+import { GoogleMap } from '../../src/platform/map/GoogleMap';
+import type { MapProps } from '../../src/platform/map/MapProps';
+import { buildMapProps } from './buildMapProps';
 
 const MAP_SIZE = { width: 390, height: 760 };
+// The 390 × 360 points inside the padding, at zoom 8 with 46.95, 7.44 in their centre.
+export const REGION = { latitude: 46.945744, longitude: 7.44, latitudeDelta: 1.349945, longitudeDelta: 2.142334 };
 
 export function getNativeMap(): ReactTestInstance {
   return screen.getByTestId('map');
@@ -33,4 +38,11 @@ export async function startNativeMap({ latitude, longitude, latitudeDelta, longi
   await emitMapEvent('onLayout', { layout: MAP_SIZE });
   await emitMapEvent('onMapReady');
   await waitForNativeProps();
+}
+
+export async function renderReadyMap(overrides: Partial<MapProps> = {}) {
+  const props = buildMapProps(overrides);
+  render(<GoogleMap {...props} />);
+  await startNativeMap(REGION);
+  return props;
 }

@@ -21,7 +21,8 @@ export interface AppDependencies {
   networkMonitor: NetworkMonitor;
   storage: KeyValueStorage;
   getCurrentTime: () => Date;
-  MapView: ComponentType<MapProps>;
+  /** Null in a build without the Google Maps key. */
+  MapView: ComponentType<MapProps> | null;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   formSheet: FormSheetPresentation;
 }

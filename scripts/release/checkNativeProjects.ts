@@ -53,8 +53,8 @@ export async function checkNativeProjects(copyDirectory: string): Promise<void> 
   }
   symlinkSync(path.join(PROJECT_DIRECTORY, 'node_modules'), path.join(copyDirectory, 'node_modules'), 'junction');
   runExpo(['prebuild', '--no-install'], copyDirectory, {
-    GOOGLE_MAPS_IOS_API_KEY: IOS_API_KEY,
-    GOOGLE_MAPS_ANDROID_API_KEY: ANDROID_API_KEY,
+    EXPO_PUBLIC_GOOGLE_MAPS_IOS_API_KEY: IOS_API_KEY,
+    EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_API_KEY: ANDROID_API_KEY,
   });
   checkIosProject(path.join(copyDirectory, 'ios'));
   await checkAndroidProject(path.join(copyDirectory, 'android'));

@@ -9,6 +9,7 @@ import { expoLocationSource } from './expoLocationSource';
 import { NATIVE_FORM_SHEET } from './formSheet';
 import { loadSnapshotAsset } from './loadSnapshotAsset';
 import { GoogleMap } from './map/GoogleMap';
+import { hasMapsKey } from './map/hasMapsKey';
 import { readServiceConfig } from './readServiceConfig';
 
 export function createNativeDependencies(): AppDependencies {
@@ -29,7 +30,7 @@ export function createNativeDependencies(): AppDependencies {
     networkMonitor,
     storage: AsyncStorage,
     getCurrentTime,
-    MapView: GoogleMap,
+    MapView: hasMapsKey() ? GoogleMap : null,
     DateTimePicker: NativeDateTimePicker,
     formSheet: NATIVE_FORM_SHEET,
   };

@@ -15,6 +15,8 @@ export const mapMessages = defineMessages({
     locationPending: 'Finding your location…',
     allowLocation: 'Allow',
     openSettings: 'Open settings',
+    unavailable: 'The map is unavailable in this build',
+    unavailableDetail: 'Connections and departures work without it.',
     tilesFailed: 'The map could not be loaded',
     status: {
       pending: 'Loading vehicles…',
@@ -61,6 +63,8 @@ export const mapMessages = defineMessages({
     locationPending: 'Standort wird gesucht…',
     allowLocation: 'Erlauben',
     openSettings: 'Einstellungen',
+    unavailable: 'Die Karte ist in dieser Version nicht verfügbar',
+    unavailableDetail: 'Verbindungen und Abfahrten funktionieren auch ohne sie.',
     tilesFailed: 'Die Karte konnte nicht geladen werden',
     status: {
       pending: 'Fahrzeuge werden geladen…',
@@ -107,6 +111,8 @@ export const mapMessages = defineMessages({
     locationPending: 'Recherche de votre position…',
     allowLocation: 'Autoriser',
     openSettings: 'Réglages',
+    unavailable: 'La carte est indisponible dans cette version',
+    unavailableDetail: 'Les trajets et les départs fonctionnent sans elle.',
     tilesFailed: 'Impossible de charger la carte',
     status: {
       pending: 'Chargement des véhicules…',
@@ -153,6 +159,8 @@ export const mapMessages = defineMessages({
     locationPending: 'Ricerca della posizione…',
     allowLocation: 'Consenti',
     openSettings: 'Impostazioni',
+    unavailable: 'La mappa non è disponibile in questa versione',
+    unavailableDetail: 'Collegamenti e partenze funzionano anche senza.',
     tilesFailed: 'Impossibile caricare la mappa',
     status: {
       pending: 'Caricamento dei veicoli…',

@@ -1,4 +1,4 @@
-import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useRef, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +8,7 @@ import { createVehicleRoute, type MapRoute } from '../../domain/map/mapRoute';
 import { useVehicleRoute } from '../../hooks/queries/useVehicleRoute';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useNetworkStatus } from '../../hooks/useNetworkStatus';
-import type { MapHandle } from '../../platform/map/MapProps';
+import type { MapHandle, MapProps } from '../../platform/map/MapProps';
 import { MapCanvas } from './canvas/MapCanvas';
 import { getFeedStatus } from './controls/getFeedStatus';
 import { MapHeader } from './controls/MapHeader';
@@ -28,6 +28,7 @@ import type { SheetContext } from './sheet/Overview';
 import { VehicleDetails } from './sheet/VehicleDetails';
 
 interface LiveMapProps {
+  MapView: ComponentType<MapProps>;
   layout: MapLayout;
   initialCamera: Camera;
   initialSheetIndex: number;
@@ -40,7 +41,7 @@ interface LiveMapProps {
 }
 
 export function LiveMap(props: LiveMapProps): ReactElement {
-  const { layout, initialCamera, initialSheetIndex, route, onBack, renderOverview } = props;
+  const { MapView, layout, initialCamera, initialSheetIndex, route, onBack, renderOverview } = props;
   const { t } = useTranslation('map');
   const insets = useSafeAreaInsets();
   const { isOnline } = useNetworkStatus();
@@ -89,6 +90,7 @@ export function LiveMap(props: LiveMapProps): ReactElement {
   return (
     <View style={styles.screen}>
       <MapCanvas
+        MapView={MapView}
         mapRef={mapRef}
         camera={camera}
         content={content}

@@ -1,18 +1,22 @@
 import { useMemo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { StackPage } from '../../components/pages/StackPage';
 import type { Position } from '../../domain/geometry/position';
 import { fitCamera } from '../../domain/map/camera';
 import { createConnectionRoute, createStopRoute, getLegStops } from '../../domain/map/mapRoute';
+import { useDependencies } from '../../hooks/useDependencies';
 import type { ScreenProps } from '../../navigation/routes';
 import type { MapCamera } from './hooks/useMapCamera';
 import { getMapPadding, SHEET_INDICES, useMapLayout } from './hooks/useMapLayout';
 import { LiveMap } from './LiveMap';
+import { MapUnavailable } from './MapUnavailable';
 import { NearbyVehicles } from './sheet/NearbyList';
 import { RouteSummary } from './sheet/RouteSummary';
 import { StopSummary } from './sheet/StopSummary';
 
 /** The live map with a connection's route, or centred on a stop. */
 export function RouteMapScreen({ navigation, route: { params } }: ScreenProps<'RouteMap'>): ReactElement {
+  const { MapView } = useDependencies();
   const layout = useMapLayout({ hasTabBar: false });
   const { width, height } = useWindowDimensions();
   const route = useMemo(
@@ -27,8 +31,16 @@ export function RouteMapScreen({ navigation, route: { params } }: ScreenProps<'R
     moveCamera(center, zoom);
   }
 
+  if (MapView === null) {
+    return (
+      <StackPage>
+        <MapUnavailable />
+      </StackPage>
+    );
+  }
   return (
     <LiveMap
+      MapView={MapView}
       layout={layout}
       initialCamera={fitCamera(route.stops, { width, height }, getMapPadding(layout, initialSheetIndex))}
       initialSheetIndex={initialSheetIndex}

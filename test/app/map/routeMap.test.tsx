@@ -61,3 +61,11 @@ test('centres on the stop of a departure board', async () => {
 
   expect(map.camera).toEqual({ center: { lat: expect.closeTo(46.9489, 6), lon: 7.4391 }, zoom: 16 });
 });
+
+test('explains a build without a Maps key', async () => {
+  await openStopDepartures({ MapView: null });
+
+  await pressControl('Show on map');
+
+  expect(screen.getByText('The map is unavailable in this build')).toBeOnTheScreen();
+});

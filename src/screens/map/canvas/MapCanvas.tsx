@@ -1,4 +1,4 @@
-import { useMemo, useRef, type ReactElement, type RefObject } from 'react';
+import { useMemo, useRef, type ComponentType, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Point, Viewport } from '../../../domain/geometry/mercator';
 import { advanceSelection } from '../../../domain/map/advanceSelection';
@@ -9,7 +9,7 @@ import type { Projected } from '../../../domain/map/projectItems';
 import type { VehiclePosition } from '../../../domain/vehicles/types';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { useDeviceLocation } from '../../../hooks/useDeviceLocation';
-import type { MapHandle } from '../../../platform/map/MapProps';
+import type { MapHandle, MapProps } from '../../../platform/map/MapProps';
 import type { MapCamera } from '../hooks/useMapCamera';
 import type { MapContent } from '../hooks/useMapContent';
 import type { StationOffer } from '../hooks/useMapOffers';
@@ -25,6 +25,7 @@ import { useRoutePolylines } from './useRoutePolylines';
 type MapItem = VehiclePosition | MapStop | StationOffer;
 
 interface MapCanvasProps {
+  MapView: ComponentType<MapProps>;
   mapRef: RefObject<MapHandle | null>;
   camera: MapCamera;
   content: MapContent;
@@ -37,9 +38,9 @@ interface MapCanvasProps {
 
 /** The map view with its markers, route and dots. */
 export function MapCanvas(props: MapCanvasProps): ReactElement {
-  const { mapRef, camera, content, selection, route, tiles, onGesture } = props;
+  const { MapView, mapRef, camera, content, selection, route, tiles, onGesture } = props;
   const { viewport } = camera;
-  const { MapView, getCurrentTime } = useDependencies();
+  const { getCurrentTime } = useDependencies();
   const dotLayerRef = useRef<DotLayerHandle>(null);
   const { fix: riderPosition } = useDeviceLocation();
   const openStop = useOpenStop();

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { BERN } from '../../support/builders';
 import { buildSharedCar } from '../../support/feedBuilders';
 import { buildVehicle } from '../../support/mapBuilders';
@@ -118,4 +119,15 @@ describe('the list for screen readers', () => {
 
     expect(timetableApi.getDepartures.mock.lastCall[0]).toBe('8507000');
   });
+});
+
+test("Android's back button collapses the expanded list", async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openMap();
+  await pressControl('Expand the list');
+  const [, handleBackPress] = addListener.mock.lastCall;
+
+  await act(async () => handleBackPress());
+
+  expect(screen.getByRole('button', { name: 'Expand the list' })).toBeOnTheScreen();
 });

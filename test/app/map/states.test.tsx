@@ -11,6 +11,12 @@ const SERVER_ERROR = new ServiceError('server', 'Scripted failure');
 const FAILURE_MESSAGE = 'The service is unavailable right now';
 const TILE_MESSAGE = 'The map could not be loaded';
 
+test('explains a build without a Maps key', async () => {
+  await openMap({ MapView: null });
+
+  expect(screen.getByText('The map is unavailable in this build')).toBeOnTheScreen();
+});
+
 test('says that vehicles are loading', async () => {
   await openMap({ vehicleFeed: createReportFeed({ source: 'pending' }) });
 
@@ -78,13 +84,30 @@ describe('a failure of the feed', () => {
     expect(screen.getAllByText(FAILURE_MESSAGE)).toHaveLength(1);
   });
 
-  test('removes the toast after a successful retry', async () => {
-    const { vehicleFeed } = await openMap({ vehicleFeed: createReportFeed({ error: SERVER_ERROR }) });
-    vehicleFeed.getPositions.mockResolvedValue(buildReport());
+  test('removes the toast while the feed defers the retry', async () => {
+    await openMap({ vehicleFeed: createReportFeed({ error: SERVER_ERROR }) });
 
     await pressControl('Retry');
 
     expect(screen.queryByText(FAILURE_MESSAGE)).toBeNull();
+  });
+
+  test('shows the toast again when the retry fails', async () => {
+    const { vehicleFeed } = await openMap({ vehicleFeed: createReportFeed({ error: SERVER_ERROR }) });
+    vehicleFeed.getPositions.mockResolvedValue(buildReport({ error: new ServiceError('server', 'Second failure') }));
+
+    await pressControl('Retry');
+
+    expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('shows the positions of a successful retry', async () => {
+    const { vehicleFeed } = await openMap({ vehicleFeed: createReportFeed({ error: SERVER_ERROR }) });
+    vehicleFeed.getPositions.mockResolvedValue(buildReport({ vehicles: [buildVehicle()] }));
+
+    await pressControl('Retry');
+
+    expect(queryMarker(/^Tram 9/)).toBeOnTheScreen();
   });
 });
 

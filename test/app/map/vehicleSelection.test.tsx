@@ -29,6 +29,14 @@ test('takes the direction from the route when the report names none', async () =
   expect(screen.getByRole('heading', HEADING)).toBeOnTheScreen();
 });
 
+test('names the mode of an added trip that has no line', async () => {
+  await openMap({ vehicles: [buildVehicle({ line: '' })] });
+
+  await pressMarker('Tram, to Wankdorf Bahnhof');
+
+  expect(screen.getByTestId('line-badge-tram')).toHaveTextContent(/Tram$/);
+});
+
 test("draws the route in the mode's colour", async () => {
   const { map } = await selectTram();
 

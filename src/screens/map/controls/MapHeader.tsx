@@ -1,24 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Chip, ChipRow } from '../../../components/Chip';
-import type { IconName } from '../../../components/Icon';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { MAP_LAYERS, type MapLayer } from '../../../domain/profile/types';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { updateSettings } from '../../../store/settingsSlice';
 import { SPACING } from '../../../theme/tokens';
-
-const LAYER_ICONS: Record<MapLayer, IconName> = {
-  vehicles: 'train',
-  stops: 'ellipse-outline',
-  cars: 'car',
-  bikes: 'bike',
-  boats: 'boat',
-};
+import { LayerToggle } from './LayerToggle';
 
 export const MapHeader = memo(function MapHeader({ onBack }: { onBack?(): void }): ReactElement {
-  const { t } = useTranslation(['map', 'common']);
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const visibleLayers = useAppSelector((state) => state.settings.visibleMapLayers);
 
@@ -35,32 +26,29 @@ export const MapHeader = memo(function MapHeader({ onBack }: { onBack?(): void }
         <IconButton
           icon="chevron-back"
           variant="floating"
-          accessibilityLabel={t('common:back')}
+          accessibilityLabel={t('back')}
           onPress={onBack}
           style={styles.back}
         />
       )}
-      <View style={styles.chips}>
-        <ChipRow>
-          {MAP_LAYERS.map((layer) => (
-            <Chip
-              key={layer}
-              label={t(`layers.${layer}`)}
-              icon={LAYER_ICONS[layer]}
-              isSelected={visibleLayers.includes(layer)}
-              onToggle={() => toggleLayer(layer)}
-              isFloating
-            />
-          ))}
-        </ChipRow>
-      </View>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.toggles}>
+        {MAP_LAYERS.map((layer) => (
+          <LayerToggle
+            key={layer}
+            layer={layer}
+            isSelected={visibleLayers.includes(layer)}
+            onToggle={() => toggleLayer(layer)}
+          />
+        ))}
+      </ScrollView>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center' },
-  // The button lies over the page margin of the chip row, and the chips scroll under it.
-  back: { marginLeft: SPACING.large, marginRight: -SPACING.large, zIndex: 1 },
-  chips: { flex: 1 },
+  bar: { flexDirection: 'row', alignItems: 'flex-start' },
+  // The button lies over the margin of the toggles, which scroll under it.
+  back: { marginTop: SPACING.medium, marginLeft: SPACING.large, marginRight: -SPACING.small, zIndex: 1 },
+  // The scroll view clips at its edge, so the padding also holds the shadows.
+  toggles: { alignItems: 'center', gap: 6, padding: SPACING.large, paddingTop: SPACING.medium },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RetryToast, Toast } from '../../../components/Toast';
 import { useDeviceLocation } from '../../../hooks/useDeviceLocation';
@@ -22,11 +22,15 @@ export function MapToast({ recenter, tiles, requests }: MapToastProps): ReactEle
   const { t } = useTranslation(['map', 'common']);
   const { isOnline } = useNetworkStatus();
   const { access, requestAccess } = useDeviceLocation();
-  const failedRequests = requests.filter(({ error }) => error !== null);
+  // A provider's request limit can defer a retry, and its error stays until then. Only a new error shows the toast again.
+  const [retriedErrors, setRetriedErrors] = useState<Error[]>([]);
+  const errors = requests.flatMap(({ error }) => error ?? []);
+  const newError = errors.find((error) => !retriedErrors.includes(error)) ?? null;
 
   function retryFailures(): void {
+    setRetriedErrors(errors);
     if (tiles.hasFailed) tiles.retry();
-    failedRequests.forEach((request) => request.refetch());
+    requests.filter(({ error }) => error !== null).forEach((request) => request.refetch());
   }
 
   if (recenter.isNoticeVisible && access === 'granted') {
@@ -40,5 +44,5 @@ export function MapToast({ recenter, tiles, requests }: MapToastProps): ReactEle
   if (tiles.hasFailed) {
     return <Toast message={t('tilesFailed')} action={{ label: t('common:retry'), onPress: retryFailures }} />;
   }
-  return <RetryToast error={failedRequests[0]?.error ?? null} onRetry={retryFailures} />;
+  return <RetryToast error={newError} onRetry={retryFailures} />;
 }

@@ -3,13 +3,14 @@ import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { TOAST_CLEARANCE } from '../../../components/pages/PageBody';
 import { Touchable } from '../../../components/Touchable';
-import { MOTION, RADIUS, SHADOW, SPACING } from '../../../theme/tokens';
+import { MOTION, RADIUS, SHADOW, SIZE, SPACING } from '../../../theme/tokens';
 import { createStylesHook } from '../../../theme/useTheme';
+import { useBackPress } from '../hooks/useBackPress';
 import { SHEET_INDICES, type MapLayout } from '../hooks/useMapLayout';
 
-/** Google's logo sits on the sheet's upper edge, and its terms require that nothing covers it. */
-const MAP_LOGO_HEIGHT = 32;
+const BUTTON_OFFSET = SIZE.touchTarget + SPACING.large;
 const HANDLE_HIT_SLOP = { top: 12, bottom: 12 };
 
 interface MapSheetProps {
@@ -19,8 +20,9 @@ interface MapSheetProps {
   onIndexChange(index: number): void;
   /** A new key scrolls back to the top. */
   contentKey: string;
-  /** Both float above the sheet's upper edge. The expanded sheet hides `button` and has `toast` at its bottom. */
+  /** Floats above the sheet's upper edge, unless the sheet is expanded. */
   button: ReactNode;
+  /** Lies over the bottom of the sheet, where it cannot cover Google's logo or the map's controls. */
   toast: ReactNode;
   children: ReactNode;
 }
@@ -36,8 +38,9 @@ export function MapSheet(props: MapSheetProps): ReactElement {
     [collapsedSheetHeight, halfSheetHeight],
   );
   const sheetTop = useSharedValue(windowHeight);
-  const sheetEdgeStyle = useAnimatedStyle(() => ({ transform: [{ translateY: sheetTop.get() }] }));
+  const buttonStyle = useAnimatedStyle(() => ({ transform: [{ translateY: sheetTop.get() - BUTTON_OFFSET }] }));
   const isExpanded = index === SHEET_INDICES.expanded;
+  useBackPress(isExpanded, () => onIndexChange(SHEET_INDICES.half));
 
   const sheetRef = useRef<BottomSheet>(null);
   const [initialIndex] = useState(index);
@@ -45,14 +48,7 @@ export function MapSheet(props: MapSheetProps): ReactElement {
 
   return (
     <>
-      <Animated.View style={[styles.sheetEdge, sheetEdgeStyle]}>
-        {!isExpanded && (
-          <View style={styles.floatingControls}>
-            <View style={styles.button}>{button}</View>
-            {toast}
-          </View>
-        )}
-      </Animated.View>
+      <Animated.View style={[styles.button, buttonStyle]}>{!isExpanded && button}</Animated.View>
       <BottomSheet
         ref={sheetRef}
         index={initialIndex}
@@ -79,10 +75,10 @@ export function MapSheet(props: MapSheetProps): ReactElement {
           <View style={styles.grabber} />
         </Touchable>
         <BottomSheetScrollView key={contentKey}>
-          <View style={[styles.content, { paddingBottom: bottomInset + SPACING.page }]}>{children}</View>
+          <View style={[styles.content, { paddingBottom: bottomInset + TOAST_CLEARANCE }]}>{children}</View>
         </BottomSheetScrollView>
       </BottomSheet>
-      {isExpanded && <View style={[styles.floatingControls, { bottom: bottomInset }]}>{toast}</View>}
+      <View style={[styles.toast, { bottom: bottomInset + SPACING.medium }]}>{toast}</View>
     </>
   );
 }
@@ -93,18 +89,8 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  sheetEdge: { position: 'absolute', top: 0, left: 0, right: 0 },
-  floatingControls: {
-    position: 'absolute',
-    bottom: 0,
-    left: 0,
-    right: 0,
-    gap: SPACING.medium,
-    paddingHorizontal: SPACING.large,
-    paddingBottom: MAP_LOGO_HEIGHT,
-    pointerEvents: 'box-none',
-  },
-  button: { alignSelf: 'flex-end' },
+  button: { position: 'absolute', top: 0, right: SPACING.large },
+  toast: { position: 'absolute', left: SPACING.large, right: SPACING.large },
   background: {
     borderTopLeftRadius: RADIUS.hero,
     borderTopRightRadius: RADIUS.hero,

@@ -34,9 +34,7 @@ function ModeCounts({ vehicles }: Pick<VehicleSummaryProps, 'vehicles'>): ReactE
       {modes.map((mode) => (
         <View key={mode} style={styles.count}>
           <Icon name={mode} size={SIZE.smallIcon} tint={modeLineColors[mode]} />
-          <Text variant="label" isTabular>
-            {formatCount(counts[mode])}
-          </Text>
+          <Text variant="label">{formatCount(counts[mode])}</Text>
         </View>
       ))}
     </View>
@@ -93,7 +91,7 @@ export const VehicleSummary = memo(function VehicleSummary(props: VehicleSummary
 });
 
 const styles = StyleSheet.create({
-  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.medium, marginTop: SPACING.small },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, marginTop: SPACING.small },
   count: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
   snapshotDate: { marginTop: SPACING.small },
   skeleton: { gap: 10, paddingTop: SPACING.tiny },

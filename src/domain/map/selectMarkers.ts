@@ -4,7 +4,7 @@ import type { TransportMode } from '../timetable/modes';
 import type { VehiclePosition } from '../vehicles/types';
 import { createCollisionIndex, type CollisionIndex } from './collisionIndex';
 import { OFFER_FOOTPRINT, VEHICLE_FOOTPRINT } from './footprints';
-import type { MapStop } from './mapStops';
+import { getStopMarkerSize, type MapStop } from './mapStops';
 import { omitCoveredDots } from './omitCoveredDots';
 import { projectItems, type Projected } from './projectItems';
 import { selectStops, type LabelledStop } from './selectStops';
@@ -84,6 +84,9 @@ export function selectMarkers<Offer extends MapOffer>(input: MarkerSelectionInpu
   const occupiedArea = createCollisionIndex();
   const offers = selectOffers(input, occupiedArea);
   const stops = selectStops(input.stops, viewport, offers);
+  // These are drawn above the vehicles, and would hide their line.
+  const keyStops = stops.filter(({ item }) => item.rank === 'key');
+  keyStops.forEach((stop) => occupiedArea.addRectangle(stop, getStopMarkerSize(stop.label)));
   const rider = (riderPosition && projectItems([riderPosition], viewport)[0]) ?? null;
 
   const vehicles = selectedId === null ? [] : visibleVehicles.filter(({ item }) => item.tripId === selectedId);

@@ -10,8 +10,8 @@ export function RiderMarker(): ReactElement {
   return (
     <Svg {...RIDER_MARKER_SIZE} viewBox="-20 -20 40 40">
       <Circle r={20} fill={colors.accent} opacity={0.32} />
-      <Circle r={9.5} fill={colors.onMode} stroke={colors.onAccent} strokeOpacity={0.3} />
-      <Circle r={6.5} fill={colors.accent} />
+      <Circle r={10} fill={colors.onMode} stroke={colors.onAccent} strokeWidth={1.5} />
+      <Circle r={7} fill={colors.accent} />
     </Svg>
   );
 }

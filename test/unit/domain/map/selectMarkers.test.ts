@@ -97,6 +97,12 @@ describe('stops', () => {
     expect(runSelection({ stops }).stops.map(({ label }) => label)).toEqual([null, null]);
   });
 
+  test('gives no marker to a vehicle under the name of a key stop', () => {
+    const stops = [buildMapStop({ rank: 'key', ...getPositionAt(100, 82) })];
+
+    expect(runSelection({ stops, vehicles: [bus] }).vehicles).toEqual([]);
+  });
+
   test('keeps the marker of a vehicle that waits at a stop', () => {
     const selection = runSelection({ stops: [buildMapStop(getPositionAt(100, 100))], vehicles: [bus] });
 

@@ -3,7 +3,7 @@ import type { CarStation, SharedCar } from './types';
 
 const MAX_STATION_EXTENT_METERS = 50;
 
-function getStationId(car: SharedCar): string {
+function getCarStationId(car: SharedCar): string {
   return car.id.split('#')[0];
 }
 
@@ -12,11 +12,11 @@ export function groupCarsByStation(cars: readonly SharedCar[]): CarStation[] {
   const stationsByName = new Map<string, CarStation[]>();
   for (const car of cars) {
     const { stationName, available, ...offer } = car;
-    const nameKey = `${car.providerName}/${stationName || getStationId(car)}`;
+    const nameKey = `${car.providerName}/${stationName || getCarStationId(car)}`;
     const candidates = stationsByName.get(nameKey) ?? [];
     let station = candidates.find((candidate) => getDistanceMeters(candidate, car) <= MAX_STATION_EXTENT_METERS);
     if (station === undefined) {
-      station = { ...offer, id: getStationId(car), name: stationName, freeCarCount: 0 };
+      station = { ...offer, id: getCarStationId(car), name: stationName, freeCarCount: 0 };
       stationsByName.set(nameKey, [...candidates, station]);
     }
     if (available) station.freeCarCount++;

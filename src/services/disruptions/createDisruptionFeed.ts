@@ -1,8 +1,11 @@
+import type { Disruption } from '../../domain/disruptions/types';
 import { isValidAt } from '../../domain/disruptions/validity';
+import type { Language } from '../../domain/language';
 import { createHttpClient } from '../http/createHttpClient';
 import type { ServiceEnvironment } from '../http/Fetch';
 import { createThrottledLoader } from './createThrottledLoader';
 import type { DisruptionFeed } from './DisruptionFeed';
+import { mapInTasks } from './mapInTasks';
 import { createRailDisruption, parseSiriResponse } from './parseSiriResponse';
 
 interface DisruptionFeedOptions extends ServiceEnvironment {
@@ -30,13 +33,11 @@ export function createDisruptionFeed({ url, token, fetch, getCurrentTime }: Disr
     return parseSiriResponse(new TextDecoder().decode(body));
   }, getCurrentTime);
 
-  return {
-    async listDisruptions(language, signal) {
-      const situations = await waitUnlessAborted(loadSituations(), signal);
-      const now = getCurrentTime();
-      return situations
-        .filter((situation) => isValidAt(situation, now))
-        .flatMap((situation) => createRailDisruption(situation, language) ?? []);
-    },
-  };
+  async function loadDisruptions(language: Language): Promise<Disruption[]> {
+    const situations = (await loadSituations()).filter((situation) => isValidAt(situation, getCurrentTime()));
+    const disruptions = await mapInTasks(situations, (situation) => createRailDisruption(situation, language));
+    return disruptions.filter((disruption) => disruption !== null);
+  }
+
+  return { listDisruptions: (language, signal) => waitUnlessAborted(loadDisruptions(language), signal) };
 }

@@ -1,3 +1,4 @@
+import { getStationId } from '../../domain/timetable/getStationId';
 import { findElements, findText, findTexts, type XmlElement } from './xml';
 
 /** What a situation applies to. Each list is free of duplicates. */
@@ -7,17 +8,6 @@ export interface Affects {
   stopNames: string[];
   operatorRefs: string[];
   vehicleModes: string[];
-}
-
-const SWISS_STOP_ID_BASE = 8_500_000;
-const MAX_SWISS_STOP_NUMBER = 99_999;
-
-/** Converts a SLOID such as `ch:1:sloid:7000:1:2` to the timetable's id. Any other reference is returned as it is. */
-function convertStopRef(stopRef: string): string {
-  const match = /^ch:1:sloid:(\d+)/.exec(stopRef);
-  if (match === null) return stopRef;
-  const stopNumber = Number(match[1]);
-  return String(stopNumber <= MAX_SWISS_STOP_NUMBER ? SWISS_STOP_ID_BASE + stopNumber : stopNumber);
 }
 
 function collectElements(parents: XmlElement[], ...path: string[]): XmlElement[] {
@@ -51,7 +41,7 @@ export function parseAffects(situation: XmlElement): Affects {
   const stopNames = stops.map((stop) => findText(stop, 'PlaceName') || findText(stop, 'StopPointName'));
   return {
     lines: collectTexts([...lines, ...journeys], 'PublishedLineName'),
-    stopIds: collectTexts(stopRefs.map(convertStopRef)),
+    stopIds: collectTexts(stopRefs.map(getStationId)),
     stopNames: collectTexts(stopNames),
     operatorRefs: collectTexts(operators, 'OperatorRef'),
     vehicleModes: collectTexts([...networks, ...lines], 'VehicleMode'),

@@ -1,10 +1,11 @@
 import type { Disruption } from '../../domain/disruptions/types';
 import type { Language } from '../../domain/language';
-import { findElements, findText, findTexts, getLanguageCode, type XmlElement } from './xml';
+import { extractElements, findElements, findText, findTexts, getLanguageCode, parseXml, type XmlElement } from './xml';
 
 const FALLBACK_LANGUAGE = 'de';
-const TITLE_SIZES = ['S', 'M', 'L'];
-const BODY_SIZES = ['L', 'M', 'S'];
+/** The values of `TextualContentSize` in order of preference; '' is a content without one. */
+const TITLE_SIZES = ['S', 'M', 'L', ''];
+const BODY_SIZES = ['L', 'M', 'S', ''];
 /** The children of `TextualContent`, in reading order. */
 const CONTENT_PARTS = ['Summary', 'Reason', 'Description', 'Consequence', 'Recommendation', 'Duration', 'Remark'];
 /** The texts that some producers put directly on the situation. */
@@ -18,46 +19,56 @@ function selectTranslation(translations: XmlElement[], language: Language): stri
   return findText(findByLanguage(language) ?? findByLanguage(FALLBACK_LANGUAGE) ?? candidates[0] ?? '');
 }
 
-function getPartTexts(content: XmlElement, part: string, language: Language): string[] {
-  return findElements(content, `${part}Content`)
-    .map((partContent) => selectTranslation(findElements(partContent, `${part}Text`), language))
-    .filter((text) => text !== '');
+function parseContentParts(contentXml: string, parts: string[], language: Language): string[] {
+  return parts.flatMap((part) =>
+    extractElements(contentXml, `${part}Content`)
+      .innerXmls.map((partXml) => selectTranslation(findElements(parseXml(partXml), `${part}Text`), language))
+      .filter((text) => text !== ''),
+  );
 }
 
 /** The `TextualContent` elements of the action for the general public, or else of the first action with any. */
-function findContents(situation: XmlElement): XmlElement[] {
-  const actions = findElements(situation, 'PublishingActions', 'PublishingAction', 'PassengerInformationAction').filter(
-    (action) => findElements(action, 'TextualContent').length > 0,
+function selectContentXmls(actionXmls: string[]): string[] {
+  const actions = actionXmls
+    .map((actionXml) => extractElements(actionXml, 'TextualContent'))
+    .filter(({ innerXmls }) => innerXmls.length > 0);
+  const generalAction = actions.find(({ remainingXml }) =>
+    findTexts(parseXml(remainingXml), 'Perspective').includes('general'),
   );
-  const generalAction = actions.find((action) => findTexts(action, 'Perspective').includes('general'));
-  return findElements(generalAction ?? actions[0] ?? '', 'TextualContent');
+  return (generalAction ?? actions[0])?.innerXmls ?? [];
 }
 
-/** Orders `contents` as `sizes` does. One without a size comes last. */
-function sortBySize(contents: XmlElement[], sizes: string[]): XmlElement[] {
-  return [...sizes, ''].flatMap((size) =>
-    contents.filter((content) => findText(content, 'TextualContentSize') === size),
-  );
+function getContentSize(contentXml: string): string {
+  return extractElements(contentXml, 'TextualContentSize').innerXmls[0]?.trim() ?? '';
 }
 
-function getParagraphs(situation: XmlElement, contents: XmlElement[], language: Language): string[] {
-  for (const content of sortBySize(contents, BODY_SIZES)) {
-    const paragraphs = CONTENT_PARTS.flatMap((part) => getPartTexts(content, part, language));
-    if (paragraphs.length > 0) return paragraphs;
+/** The texts of `parts` in the first of `sizes` that has any. */
+function findSizedTexts(contentXmls: string[], sizes: string[], parts: string[], language: Language): string[] {
+  for (const size of sizes) {
+    const contentXml = contentXmls.find((candidate) => getContentSize(candidate) === size);
+    const texts = parseContentParts(contentXml ?? '', parts, language);
+    if (texts.length > 0) return texts;
   }
-  const directTexts = DIRECT_PARTS.map((part) => selectTranslation(findElements(situation, part), language));
-  return directTexts.filter((text) => text !== '');
+  return [];
+}
+
+function findDirectTexts(situation: XmlElement, parts: string[], language: Language): string[] {
+  return parts.map((part) => selectTranslation(findElements(situation, part), language)).filter((text) => text !== '');
 }
 
 /** Without a summary the first paragraph is the title, and both are empty for a situation without any text. */
-export function parseNoticeText(situation: XmlElement, language: Language): Pick<Disruption, 'title' | 'text'> {
-  const contents = findContents(situation);
-  const paragraphs = getParagraphs(situation, contents, language);
-  const titleCandidates = [
-    ...sortBySize(contents, TITLE_SIZES).flatMap((content) => getPartTexts(content, 'Summary', language)),
-    selectTranslation(findElements(situation, 'Summary'), language),
+export function parseNoticeText(
+  situation: XmlElement,
+  actionXmls: string[],
+  language: Language,
+): Pick<Disruption, 'title' | 'text'> {
+  const contentXmls = selectContentXmls(actionXmls);
+  const sizedParagraphs = findSizedTexts(contentXmls, BODY_SIZES, CONTENT_PARTS, language);
+  const paragraphs = sizedParagraphs.length > 0 ? sizedParagraphs : findDirectTexts(situation, DIRECT_PARTS, language);
+  const [title = ''] = [
+    ...findSizedTexts(contentXmls, TITLE_SIZES, ['Summary'], language),
+    ...findDirectTexts(situation, ['Summary'], language),
     ...paragraphs,
   ];
-  const title = titleCandidates.find((candidate) => candidate !== '') ?? '';
   return { title, text: paragraphs.length > 0 ? [...new Set(paragraphs)].join('\n\n') : title };
 }

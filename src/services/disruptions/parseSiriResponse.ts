@@ -2,9 +2,10 @@ import type { Disruption, ValidityPeriod } from '../../domain/disruptions/types'
 import type { Language } from '../../domain/language';
 import { ServiceError } from '../http/ServiceError';
 import { isRailSituation } from './isRailSituation';
+import { mapInTasks } from './mapInTasks';
 import { parseAffects } from './parseAffects';
 import { parseNoticeText } from './parseNoticeText';
-import { createXmlParser, findElements, findText, getRawText, type XmlElement } from './xml';
+import { extractElements, findElements, findText, parseXml, type XmlElement } from './xml';
 
 /** A `PtSituationElement` whose id and validity could be read. */
 export interface Situation {
@@ -12,13 +13,13 @@ export interface Situation {
   version: number;
   /** Ordered by start, and never empty. */
   validityPeriods: ValidityPeriod[];
+  /** The situation without its `PassengerInformationAction` elements. */
   element: XmlElement;
+  /** The content of each `PassengerInformationAction`, unparsed. */
+  actionXmls: string[];
 }
 
 const CLOSED_PROGRESS_VALUES = ['closing', 'closed'];
-
-const parseEnvelopeXml = createXmlParser(['PtSituationElement']);
-const parseSituationXml = createXmlParser();
 
 function parseInstant(text: string): string | null {
   const epochMs = Date.parse(text);
@@ -35,33 +36,28 @@ function parseValidityPeriods(element: XmlElement): ValidityPeriod[] {
 }
 
 function parseSituation(situationXml: string): Situation {
-  const element = parseSituationXml(situationXml);
+  const { innerXmls: actionXmls, remainingXml } = extractElements(situationXml, 'PassengerInformationAction');
+  const element = parseXml(remainingXml);
   return {
     id: findText(element, 'SituationNumber'),
     version: Number(findText(element, 'Version')) || 0,
     validityPeriods: parseValidityPeriods(element),
     element,
+    actionXmls,
   };
 }
 
 function extractSituationXmls(xml: string): string[] {
+  // The entities of a DTD can expand far beyond the size limit of the response.
+  if (/<!DOCTYPE/i.test(xml)) throw new ServiceError('invalidResponse', 'XML with a DTD is refused');
   // The parser accepts a truncated document, which would read as a shorter list.
   if (!xml.trimEnd().endsWith('Siri>')) throw new ServiceError('invalidResponse', 'Response body lacks </Siri>');
-  const deliveries = findElements(parseEnvelopeXml(xml), 'Siri', 'ServiceDelivery', 'SituationExchangeDelivery');
+  const { innerXmls: situationXmls, remainingXml: envelopeXml } = extractElements(xml, 'PtSituationElement');
+  const deliveries = findElements(parseXml(envelopeXml), 'Siri', 'ServiceDelivery', 'SituationExchangeDelivery');
   if (deliveries.length === 0 || deliveries.some((delivery) => findText(delivery, 'Status') === 'false')) {
     throw new ServiceError('invalidResponse', 'Response has no successful SituationExchangeDelivery');
   }
-  return deliveries.flatMap((delivery) => findElements(delivery, 'Situations', 'PtSituationElement')).map(getRawText);
-}
-
-/** Parsing a usual response in one task would block touches and animations for hundreds of milliseconds. */
-async function parseSituationsInTasks(situationXmls: string[]): Promise<Situation[]> {
-  const situations: Situation[] = [];
-  for (const situationXml of situationXmls) {
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    situations.push(parseSituation(situationXml));
-  }
-  return situations;
+  return situationXmls;
 }
 
 function getLatestVersions(situations: Situation[]): Situation[] {
@@ -75,7 +71,7 @@ function getLatestVersions(situations: Situation[]): Situation[] {
 
 /** The open situations of all modes. Skips an invalid one, and throws when all are invalid. */
 export async function parseSiriResponse(xml: string): Promise<Situation[]> {
-  const situations = await parseSituationsInTasks(extractSituationXmls(xml));
+  const situations = await mapInTasks(extractSituationXmls(xml), parseSituation);
   const isClosed = ({ element }: Situation): boolean => CLOSED_PROGRESS_VALUES.includes(findText(element, 'Progress'));
   const validSituations = situations.filter(
     (situation) => situation.id !== '' && (situation.validityPeriods.length > 0 || isClosed(situation)),
@@ -88,10 +84,10 @@ export async function parseSiriResponse(xml: string): Promise<Situation[]> {
 
 /** Returns null for a situation that does not concern rail or has no text. */
 export function createRailDisruption(situation: Situation, language: Language): Disruption | null {
-  const { id, validityPeriods, element } = situation;
+  const { id, validityPeriods, element, actionXmls } = situation;
   const affects = parseAffects(element);
   if (!isRailSituation(id, affects)) return null;
-  const { title, text } = parseNoticeText(element, language);
+  const { title, text } = parseNoticeText(element, actionXmls, language);
   if (title === '') return null;
   const { lines, stopIds, stopNames } = affects;
   const validFrom = validityPeriods[0].from;

@@ -4,30 +4,40 @@ import { ServiceError } from '../http/ServiceError';
 /** A string for an element with only text; otherwise its children and attributes by name, without prefixes. */
 export type XmlElement = string | { [name: string]: XmlElement | XmlElement[] | undefined };
 
-/** The content of an element named in `unparsedNames` stays raw XML, which `getRawText` returns. */
-export function createXmlParser(unparsedNames: string[] = []): (xml: string) => XmlElement {
-  const parser = new XMLParser({
-    removeNSPrefix: true,
-    ignoreAttributes: false,
-    parseTagValue: false,
-    // Without this option, numeric character references such as &#233; stay encoded.
-    htmlEntities: true,
-    // Saves building a path string for every element.
-    jPath: false,
-    stopNodes: unparsedNames.map((name) => `..${name}`),
-  });
-  return (xml) => {
-    // The entities of a DTD can expand far beyond the size limit of the response.
-    if (/<!DOCTYPE/i.test(xml)) throw new ServiceError('invalidResponse', 'XML with a DTD is refused');
-    try {
-      return parser.parse(xml);
-    } catch (cause) {
-      throw new ServiceError('invalidResponse', 'Response body is not valid XML', { cause });
-    }
+const parser = new XMLParser({
+  removeNSPrefix: true,
+  ignoreAttributes: false,
+  parseTagValue: false,
+  // Without this option, numeric character references such as &#233; stay encoded.
+  htmlEntities: true,
+  // Saves building a path string for every element.
+  jPath: false,
+});
+
+/** Accepts a fragment with several roots. The result is their parent. */
+export function parseXml(xml: string): XmlElement {
+  try {
+    return parser.parse(xml);
+  } catch (cause) {
+    throw new ServiceError('invalidResponse', 'Response body is not valid XML', { cause });
+  }
+}
+
+/**
+ * Cuts the elements named `name`, which must not contain each other, out of `xml`. This is far cheaper than parsing
+ * them, and lets callers skip the texts that are never shown, which are most of a response.
+ */
+export function extractElements(xml: string, name: string): { innerXmls: string[]; remainingXml: string } {
+  const startOrEndTagPattern = new RegExp(`</?(?:[\\w.-]+:)?${name}(?:\\s[^<>]*)?(?<!/)>`);
+  const parts = xml.split(startOrEndTagPattern);
+  if (parts.length % 2 === 0) throw new ServiceError('invalidResponse', `An element ${name} is not closed`);
+  return {
+    innerXmls: parts.filter((_part, index) => index % 2 === 1),
+    remainingXml: parts.filter((_part, index) => index % 2 === 0).join(''),
   };
 }
 
-export function getRawText(element: XmlElement): string {
+function getRawText(element: XmlElement): string {
   const text = typeof element === 'string' ? element : element['#text'];
   return typeof text === 'string' ? text : '';
 }

@@ -69,6 +69,18 @@ describe('text', () => {
     expect(disruption).toMatchObject({ title: 'Line closed', text: 'No trains.', lines: ['IC 6'] });
   });
 
+  test('reads a content without a size', async () => {
+    const contents = [buildContentXml('', { Summary: { EN: 'Line closed' } })];
+
+    expect(await parseAction({ contents })).toMatchObject({ title: 'Line closed' });
+  });
+
+  test('ignores a self-closing content', async () => {
+    const contents = ['<TextualContent />', buildContentXml('S', { Summary: { EN: 'Line closed' } })];
+
+    expect(await parseAction({ contents })).toMatchObject({ title: 'Line closed' });
+  });
+
   test('decodes character references once', async () => {
     const contents = [buildContentXml('S', { Summary: { FR: 'Gen&#232;ve &amp; Z&#xFC;rich &amp;lt;' } })];
 
@@ -176,6 +188,7 @@ describe('situations', () => {
     ['an HTML page', '<html><body>Maintenance</body></html>'],
     ['a document without a delivery', '<Siri></Siri>'],
     ['a failed delivery', buildSiriXml([]).replace('<Situations>', '<Status>false</Status><Situations>')],
+    ['an unclosed situation', buildSiriXml([buildSituationXml().replace('</PtSituationElement>', '')])],
     ['only invalid situations', buildSiriXml([buildSituationXml({ id: '' })])],
   ])('refuses %s', async (_, xml) => {
     await expect(parseSiriResponse(xml)).rejects.toEqual(INVALID_RESPONSE);

@@ -101,12 +101,13 @@ describe('a refresh', () => {
     expect(screen.getByText('+4')).toBeOnTheScreen();
   });
 
-  test('keeps a row mounted when its delay changes', async () => {
+  test('keeps a row mounted, and with it the scroll position, when its delay changes', async () => {
     await openBoardWithPendingDelay();
     const row = screen.getByText('Brig');
 
     await advanceTime(MINUTE_MS);
 
+    expect(screen.getByText('+4')).toBeOnTheScreen();
     expect(row).toBeOnTheScreen();
   });
 

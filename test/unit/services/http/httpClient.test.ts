@@ -107,6 +107,21 @@ describe('retries', () => {
     await expect(getJson()).resolves.toEqual({ value: 1 });
   });
 
+  test('wait 400 ms and then 1,200 ms by default', async () => {
+    jest.useFakeTimers({ now: 0 });
+    const requestTimesMs = [];
+    const fetchBusyResponse = async () => {
+      requestTimesMs.push(Date.now());
+      return { status: 429, headers: new Headers(), body: null };
+    };
+    const client = createHttpClient({ fetch: fetchBusyResponse, getCurrentTime: () => now });
+
+    await Promise.allSettled([getJson({}, client), jest.runAllTimersAsync()]);
+    jest.useRealTimers();
+
+    expect(requestTimesMs).toEqual([0, 400, 1600]);
+  });
+
   test.each([
     [429, 'rateLimited', 3],
     [503, 'server', 3],

@@ -51,5 +51,6 @@ test('is looked up by its service day for a departure after midnight', async () 
 
   await getTrip([], connection.legs[0].tripReference);
 
+  expect(connection.departPlanned).toBe('2026-11-27T23:23:00.000Z');
   expect(server.getRequestUrls()[1].search).toContain('?id=night&date=2026-11-27&');
 });

@@ -53,9 +53,10 @@ function deduplicateFeatures(features: Feature[]): Feature[] {
 export function createSharedMobilityApi(options: SharedMobilityApiOptions): SharedMobilityApi {
   const { baseUrl, appStore, fetch, getCurrentTime } = options;
   const httpClient = createHttpClient({ fetch, getCurrentTime });
+  const origin = baseUrl.replace(/\/$/, '');
 
   function getRows(path: string, signal?: AbortSignal): Promise<unknown[]> {
-    return httpClient.getJson(`${baseUrl}/v1/sharedmobility/${path}`, rowsSchema, { signal });
+    return httpClient.getJson(`${origin}/v1/sharedmobility/${path}`, rowsSchema, { signal });
   }
 
   async function getProviderTimestamps(signal?: AbortSignal): Promise<ProviderTimestamps> {

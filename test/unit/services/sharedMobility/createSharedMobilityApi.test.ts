@@ -43,6 +43,12 @@ function buildBikeStationFeatures(count: number) {
 }
 
 describe('requests', () => {
+  test('accepts a baseUrl with a trailing slash', async () => {
+    await getCars({}, { baseUrl: `${server.origin}/` });
+
+    expect(server.requests.map(({ url }) => url.pathname)).toContain('/v1/sharedmobility/providers');
+  });
+
   test('sends the longitude first, with 4 decimals', async () => {
     await createApi().getNearbyBikeStations({ lat: 46.948825, lon: 7.439122 }, 2000);
 

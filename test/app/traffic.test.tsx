@@ -32,6 +32,12 @@ describe('list', () => {
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 
+  test('writes a line as the timetable does', async () => {
+    await renderTraffic({ disruptions: [buildDisruption({ lines: ['IR15', 'IR 15', 'S1'] })] });
+
+    expect(getTexts(/^(IR|S1)/)).toEqual(['IR 15', 'S1']);
+  });
+
   test('shortens a long list of stops', async () => {
     await renderTraffic({ disruptions: [buildDisruption({ stopNames: ['A', 'B', 'C', 'D', 'E'] })] });
 

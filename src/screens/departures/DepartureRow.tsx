@@ -17,7 +17,8 @@ import { SPACING } from '../../theme/tokens';
 
 /** From here on, a departure on another day shows that day instead of a countdown. */
 const DISTANT_MINUTES = 60;
-/** With less room than this at the default text size, the destination takes its own line instead of breaking a word. */
+// Both widths scale with the text size. With less room, the next element wraps to its own line, so no word breaks.
+const MIN_TEXT_COLUMN_WIDTH = 170;
 const MIN_DESTINATION_WIDTH = 96;
 
 /** "Cancelled", "now", "5 min" or "Tomorrow". */
@@ -93,7 +94,7 @@ export const DepartureRow = memo(function DepartureRow({ departure, onPress }: D
       <View style={styles.badgeColumn}>
         <LineBadge mode={mode} line={line} isCancelled={cancelled} />
       </View>
-      <View style={styles.textColumn}>
+      <View style={[styles.textColumn, { flexBasis: MIN_TEXT_COLUMN_WIDTH * fontScale }]}>
         <View style={styles.firstLine}>
           <Text
             color={cancelled ? 'secondaryText' : 'text'}
@@ -137,8 +138,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.medium,
   },
   badgeColumn: { minWidth: 68, maxWidth: '100%', alignItems: 'flex-start' },
-  // The basis moves the text below a badge that is too wide to share the row, as at a large text size.
-  textColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  textColumn: { flexGrow: 1, flexShrink: 1 },
   firstLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.small },
   destination: { flexGrow: 1, flexShrink: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 5 },

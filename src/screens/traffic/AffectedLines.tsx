@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { LineBadge } from '../../components/transit/LineBadge';
+import { formatLineName } from '../../domain/vehicles/formatLineName';
 
 interface AffectedLinesProps {
   lines: string[];
@@ -10,14 +11,15 @@ interface AffectedLinesProps {
 }
 
 export function AffectedLines({ lines, maxBadgeCount = lines.length }: AffectedLinesProps): ReactElement | null {
-  if (lines.length === 0) return null;
+  const lineNames = [...new Set(lines.map((line) => formatLineName(line, 'train')))];
+  if (lineNames.length === 0) return null;
   return (
     <View style={styles.badges}>
-      {lines.slice(0, maxBadgeCount).map((line) => (
+      {lineNames.slice(0, maxBadgeCount).map((line) => (
         <LineBadge key={line} mode="train" line={line} />
       ))}
-      {lines.length > maxBadgeCount && (
-        <Text variant="label" color="secondaryText">{`+${lines.length - maxBadgeCount}`}</Text>
+      {lineNames.length > maxBadgeCount && (
+        <Text variant="label" color="secondaryText">{`+${lineNames.length - maxBadgeCount}`}</Text>
       )}
     </View>
   );

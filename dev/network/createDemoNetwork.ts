@@ -60,8 +60,8 @@ function addFootpaths(stops: NetworkStop[]): void {
 
 /** The stops are real; the lines resemble real ones, but their times are invented. */
 export function createDemoNetwork(): DemoNetwork {
-  const writtenLines = [LONG_DISTANCE_LINES, BERN_LINES, LEISURE_LINES].flatMap(parseLineTable);
-  const patterns = [...writtenLines, ...generateRegionalLines()].flatMap(createPatterns);
+  const tableLines = [LONG_DISTANCE_LINES, BERN_LINES, LEISURE_LINES].flatMap(parseLineTable);
+  const patterns = [...tableLines, ...generateRegionalLines()].flatMap(createPatterns);
   const stopsById = indexStops(patterns);
   addFootpaths([...stopsById.values()]);
   return { stopsById, patterns };

@@ -8,7 +8,7 @@ export function parseStopRow([id, name, lat, lon]: (string | number)[]): DemoSto
 
 const stopsByName = new Map(LINE_STOP_ROWS.map(parseStopRow).map((stop) => [stop.name, stop]));
 
-/** Looks up a stop of the hand-written lines. */
+/** Looks up a stop of the line tables in `lines/`. */
 export function getLineStop(name: string): DemoStop {
   const stop = stopsByName.get(name);
   if (stop === undefined) throw new Error(`lineStops.json has no stop with the name "${name}"`);

@@ -47,8 +47,9 @@ export async function readCalendars(archive: Archive, startDay: number, dayCount
 
   // GTFS requires one of the two tables.
   const hasExceptions = archive.hasFile(CALENDAR_DATES_TABLE.fileName);
-  if (archive.hasFile(CALENDAR_TABLE.fileName) || !hasExceptions)
+  if (archive.hasFile(CALENDAR_TABLE.fileName) || !hasExceptions) {
     await readTable(archive, CALENDAR_TABLE, readWeeklyRow);
+  }
   if (hasExceptions) await readTable(archive, CALENDAR_DATES_TABLE, readExceptionRow);
   return table;
 }

@@ -2,6 +2,7 @@ import { TRANSPORT_MODES, type TransportMode } from '../../src/domain/timetable/
 import type { RouteInput } from '../snapshot/types';
 import { IdTable } from './IdTable';
 import type { Archive } from './openArchive';
+import { requireNumber } from './parseValues';
 import { readTable } from './readTable';
 
 const ROUTES_TABLE = {
@@ -24,19 +25,18 @@ export interface RouteTable {
   routeIds: IdTable;
 }
 
-function getMode(routeType: string): TransportMode {
-  const typeNumber = Number.parseInt(routeType, 10);
-  const baseType = typeNumber < 100 ? typeNumber : typeNumber - (typeNumber % 100);
-  const mode = TRANSPORT_MODES.find((candidate) => ROUTE_TYPES[candidate].includes(baseType));
-  if (!mode) throw new Error(`route_type "${routeType}" has no transport mode`);
-  return mode;
+/** Any other type, such as 1700 (miscellaneous), is a bus as in live segments, so one odd route fails no build. */
+function getMode(routeType: number): TransportMode {
+  const baseType = routeType < 100 ? routeType : routeType - (routeType % 100);
+  return TRANSPORT_MODES.find((mode) => ROUTE_TYPES[mode].includes(baseType)) ?? 'bus';
 }
 
 export async function readRoutes(archive: Archive): Promise<RouteTable> {
   const table: RouteTable = { routes: [], routeIds: new IdTable('route_id') };
   await readTable(archive, ROUTES_TABLE, ([id, routeType, shortName, longName]) => {
     table.routeIds.addUniqueId(id);
-    table.routes.push({ id, line: shortName || longName, mode: getMode(routeType) });
+    const mode = getMode(requireNumber('route_type', routeType, 0, Number.MAX_SAFE_INTEGER));
+    table.routes.push({ id, line: shortName || longName, mode });
   });
   return table;
 }

@@ -52,6 +52,33 @@ describe('a valid feed', () => {
     expect(await listVehicles({ calendar_dates: calendarDates }, `${date}T08:10:00+01:00`)).toHaveLength(expectedCount);
   });
 
+  test.each([
+    [117, 'train'],
+    [401, 'tram'],
+    [900, 'tram'],
+    [202, 'bus'],
+    [715, 'bus'],
+    [1500, 'bus'],
+    [1000, 'boat'],
+    [1303, 'cableway'],
+    [1400, 'cableway'],
+    [1700, 'bus'],
+  ])('shows route_type %d as a %s', async (routeType, mode) => {
+    const routes = ['route_id,route_type', `r1,${routeType}`];
+    expect(await listVehicles({ routes }, '2027-01-11T08:10:00+01:00')).toMatchObject([{ mode }]);
+  });
+
+  test.each([
+    ['8029299_gen:missingSLOID_pf:3', '8029299'],
+    ['ch:1:sloid:1209189_gen:missingSLOID_pf:A', '1209189'],
+    ['ch:1:sloid:89772::4', '8589772'],
+  ])('without didok puts the stop %s at station %s', async (stopId, nextStopId) => {
+    const stops = ['stop_id,stop_name,stop_lat,stop_lon', 'a,A,47,7', `${stopId},B,48,9`];
+    const stopTimes = [STOP_TIMES_HEADER, 't1,08:00:00,08:00:00,a,1', `t1,09:00:00,09:00:00,${stopId},2`];
+    const vehicles = await listVehicles({ stops, stop_times: stopTimes }, '2027-01-11T08:10:00+01:00');
+    expect(vehicles).toMatchObject([{ nextStopId }]);
+  });
+
   test('expands frequencies up to, but not including, end_time', async () => {
     const frequencies = ['trip_id,start_time,end_time,headway_secs', 't1,10:00:00,10:30:00,600'];
     expect(await listVehicles({ frequencies }, '2027-01-11T10:45:00+01:00')).toHaveLength(3);
@@ -97,7 +124,7 @@ describe('an invalid feed is reported with its file and row', () => {
     ],
     [{ routes: [] }, 'routes.txt row 1: the header is missing'],
     [{ routes: ['route_id', 'r1'] }, 'routes.txt row 1: column route_type is missing'],
-    [{ routes: ['route_id,route_type', 'r1,1700'] }, 'routes.txt row 2: route_type "1700" has no transport mode'],
+    [{ routes: ['route_id,route_type', 'r1,rail'] }, 'routes.txt row 2: route_type "rail" is not a number'],
     [{ routes: ['route_id,route_type', 'r1,2', 'r1,2'] }, 'routes.txt row 3: route_id "r1" is defined twice'],
     [{ stops: ['stop_id,stop_name,stop_lat,stop_lon', 'a,A,,7'] }, 'stops.txt row 2: stop_lat "" is not a number'],
     [
@@ -117,7 +144,7 @@ describe('an invalid feed is reported with its file and row', () => {
       },
       'stop_times.txt row 4: the rows of trip_id "t1" are not grouped',
     ],
-  ])('case %#', async (overrides, expectedMessage) => {
+  ])('%j gives "%s"', async (overrides, expectedMessage) => {
     expect(await getMessage(compileTables(overrides))).toContain(expectedMessage);
   });
 

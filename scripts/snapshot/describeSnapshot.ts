@@ -25,6 +25,7 @@ interface SnapshotDescription {
     updateCount: number;
     matchedCount: number;
     addedCount: number;
+    skippedCount: number;
   };
   vehicleCountByMode: Record<string, number>;
   vehicles: VehicleDescription[];
@@ -43,12 +44,11 @@ export async function describeSnapshot(
 ): Promise<SnapshotDescription> {
   const nowMs = now.getTime();
   const snapshot = openSnapshot(snapshotBytes);
+  const source = createSnapshotSource(snapshot);
   const isValid = coversInstant(snapshot, nowMs);
-  const realtime = tripUpdatesBytes && (await joinTripUpdates(snapshot, tripUpdatesBytes, nowMs));
+  const realtime = tripUpdatesBytes && (await joinTripUpdates(source, tripUpdatesBytes, nowMs));
   const isCurrent = realtime !== null && isRealtimeCurrent(realtime.updatedAtMs, nowMs);
-  const vehicles = isValid
-    ? createSnapshotSource(snapshot).getVehicles(WORLD_BOX, nowMs, isCurrent ? realtime : null)
-    : [];
+  const vehicles = isValid ? source.getVehicles(WORLD_BOX, nowMs, isCurrent ? realtime : null) : [];
   return {
     byteLength: snapshotBytes.length,
     releaseDate: snapshot.releaseDate,
@@ -64,6 +64,7 @@ export async function describeSnapshot(
           updateCount: realtime.updateCount,
           matchedCount: realtime.matchedUpdateCount,
           addedCount: realtime.addedRunById.size,
+          skippedCount: realtime.skippedUpdateCount,
         }
       : undefined,
     vehicleCountByMode: Object.fromEntries(

@@ -24,6 +24,7 @@ export function createScriptedVehicleFeed({ vehicles = [], stops = [], route = n
       snapshotDate: null,
       error: null,
     })),
+    allowRetry: jest.fn(),
     subscribe: jest.fn(() => () => undefined),
     getRoute: jest.fn(async () => route),
     getStops: jest.fn(async () => stops),

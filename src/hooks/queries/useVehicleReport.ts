@@ -35,5 +35,9 @@ export function useVehicleReport(bounds: BoundingBox | null): VehicleReportQuery
     () => (isEnabled ? vehicleFeed.subscribe(() => void refetch()) : undefined),
     [isEnabled, vehicleFeed, refetch],
   );
-  return { report: useLastDefined(data), error, refetch };
+  function retry(): void {
+    vehicleFeed.allowRetry();
+    void refetch();
+  }
+  return { report: useLastDefined(data), error, refetch: retry };
 }

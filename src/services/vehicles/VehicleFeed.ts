@@ -21,6 +21,8 @@ export interface VehicleReport {
 export interface VehicleFeed {
   /** Computes positions from the data at hand without waiting for the network, and starts the requests that are due. */
   getPositions(boundingBox: BoundingBox, signal?: AbortSignal): Promise<VehicleReport>;
+  /** For the rider's Retry: lets `getPositions` repeat a failed request as early as its provider's limit permits. */
+  allowRetry(): void;
   /** Calls `listener` when `getPositions` has a new result: a request ended or a deferred one became due. */
   subscribe(listener: () => void): () => void;
   /** Null when no source knows `tripId`. */

@@ -1,7 +1,7 @@
 import type { BoundingBox } from '../../domain/geometry/boundingBox';
 import type { LiveSegments } from './live/createLiveClient';
 import { locateLiveTrips } from './live/locateLiveTrips';
-import type { RealtimeState } from './realtime/joinTripUpdates';
+import type { RealtimeState } from './realtime/RealtimeState';
 import type { SnapshotSource } from './snapshot/createSnapshotSource';
 import type { VehicleReport } from './VehicleFeed';
 

@@ -1,4 +1,4 @@
-import { ServiceError } from '../http/ServiceError';
+import { hasErrorKind, ServiceError } from '../http/ServiceError';
 
 /** The latest result of a request that is repeated in the background. */
 export interface ThrottledResource<Data> {
@@ -9,6 +9,8 @@ export interface ThrottledResource<Data> {
   /** False while a request is running, and until `intervalMs` after its start. */
   isDue(nowMs: number, intervalMs: number): boolean;
   startRequest(nowMs: number): void;
+  /** After a failure other than a rate limit, makes the next request due `intervalMs` after the failed one's start. */
+  allowRetry(intervalMs: number): void;
 }
 
 /** The wait until `intervalMs` has passed since `startMs`. A clock that was set back ends the wait. */
@@ -30,6 +32,7 @@ export function createThrottledResource<Data>(
   let error: ServiceError | null = null;
   let isLoading = false;
   let requestStartMs = -Infinity;
+  let retryIntervalMs: number | null = null;
 
   async function sendRequest(): Promise<void> {
     isLoading = true;
@@ -46,10 +49,15 @@ export function createThrottledResource<Data>(
   return {
     getData: () => data,
     getError: () => error,
-    isDue: (nowMs, intervalMs) => !isLoading && getRemainingMs(requestStartMs, nowMs, intervalMs) === 0,
+    isDue: (nowMs, intervalMs) =>
+      !isLoading && getRemainingMs(requestStartMs, nowMs, retryIntervalMs ?? intervalMs) === 0,
     startRequest(nowMs) {
       requestStartMs = nowMs;
+      retryIntervalMs = null;
       void sendRequest();
+    },
+    allowRetry(intervalMs) {
+      if (error !== null && !isLoading && !hasErrorKind(error, 'rateLimited')) retryIntervalMs = intervalMs;
     },
   };
 }

@@ -8,8 +8,8 @@ import { createLiveSource } from './live/createLiveSource';
 import { fitsSpan, MAX_LIVE_SPAN_DEGREES, PREFERRED_LIVE_SPAN_DEGREES } from './live/liveBoxes';
 import { ADDED_TRIP_ID_PREFIX } from './realtime/createAddedRun';
 import { createTripUpdatesClient } from './realtime/createTripUpdatesClient';
-import type { RealtimeState } from './realtime/joinTripUpdates';
 import { isRealtimeCurrent } from './realtime/realtimeAge';
+import type { RealtimeState } from './realtime/RealtimeState';
 import { createSnapshotSource, type SnapshotSource } from './snapshot/createSnapshotSource';
 import { openSnapshot } from './snapshot/openSnapshot';
 import { coversInstant } from './snapshot/serviceDays';
@@ -49,7 +49,7 @@ export function createVehicleFeed(options: VehicleFeedOptions): VehicleFeed {
   const listeners = new Set<() => void>();
   const notifyListeners = (): void => listeners.forEach((listener) => listener());
   const liveClient = createLiveClient(timetableBaseUrl, environment);
-  const pollLiveSource = createLiveSource(liveClient, notifyListeners);
+  const liveSource = createLiveSource(liveClient, notifyListeners);
   const loadTripUpdates = tripUpdatesToken && createTripUpdatesClient(tripUpdatesUrl, tripUpdatesToken, environment);
   let snapshotSourcePromise: Promise<SnapshotSource | null> | undefined;
   let tripUpdates: ThrottledResource<RealtimeState> | undefined;
@@ -64,19 +64,20 @@ export function createVehicleFeed(options: VehicleFeedOptions): VehicleFeed {
     return realtime && isRealtimeCurrent(realtime.updatedAtMs, nowMs) ? realtime : null;
   }
 
-  function pollTripUpdates({ snapshot }: SnapshotSource, nowMs: number): void {
+  function pollTripUpdates(snapshotSource: SnapshotSource, nowMs: number): void {
     if (!loadTripUpdates) return;
-    tripUpdates ??= createThrottledResource(() => loadTripUpdates(snapshot), notifyListeners);
+    tripUpdates ??= createThrottledResource(() => loadTripUpdates(snapshotSource), notifyListeners);
     if (tripUpdates.isDue(nowMs, getIntervalMs())) tripUpdates.startRequest(nowMs);
   }
 
   function reportWithSnapshot(snapshotSource: SnapshotSource, box: BoundingBox, nowMs: number): BoxReport {
     const isNarrow = fitsSpan(box, PREFERRED_LIVE_SPAN_DEGREES);
-    const live = isNarrow ? pollLiveSource(box, nowMs, getIntervalMs()) : null;
+    const live = isNarrow ? liveSource.pollBox(box, nowMs, getIntervalMs()) : null;
     const segments = live?.getData();
     const liveError = live?.getError() ?? null;
-    if (segments && nowMs < segments.expiresAtMs)
+    if (segments && nowMs < segments.expiresAtMs) {
       return { ...createLiveReport(segments, box, nowMs), error: liveError };
+    }
 
     // The national feed is megabytes, so it is not requested for the moment that live segments take to arrive.
     if (!isNarrow || liveError) pollTripUpdates(snapshotSource, nowMs);
@@ -86,7 +87,7 @@ export function createVehicleFeed(options: VehicleFeedOptions): VehicleFeed {
 
   function reportWithoutSnapshot(box: BoundingBox, nowMs: number): BoxReport {
     if (!fitsSpan(box, MAX_LIVE_SPAN_DEGREES)) return { ...createEmptyReport('boxTooWide', nowMs), error: null };
-    const live = pollLiveSource(box, nowMs, getIntervalMs());
+    const live = liveSource.pollBox(box, nowMs, getIntervalMs());
     const error = live?.getError() ?? null;
     const boxSegments = live?.getData();
     // Nothing can take over, so the previous box bridges a pan, and after a failure positions stay at any age.
@@ -107,6 +108,12 @@ export function createVehicleFeed(options: VehicleFeedOptions): VehicleFeed {
       return snapshotSource && coversInstant(snapshotSource.snapshot, nowMs)
         ? { ...reportWithSnapshot(snapshotSource, box, nowMs), snapshotDate: snapshotSource.snapshot.releaseDate }
         : { ...reportWithoutSnapshot(box, nowMs), snapshotDate: null };
+    },
+
+    allowRetry() {
+      liveSource.allowRetry();
+      // The token's quota counts failed requests too, so only the longer interval on cellular is lifted.
+      tripUpdates?.allowRetry(REQUEST_INTERVAL_MS);
     },
 
     subscribe(listener) {

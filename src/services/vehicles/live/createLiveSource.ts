@@ -13,18 +13,18 @@ interface Area {
   resource: ThrottledResource<LiveSegments>;
 }
 
-/**
- * Returns the live segments that serve `box`, or null while its first request is deferred, and starts the request that
- * is due. One padded box is requested at most every `intervalMs`, and any two requests are 5 s apart.
- */
-export type PollLiveSource = (
-  box: BoundingBox,
-  nowMs: number,
-  intervalMs: number,
-) => ThrottledResource<LiveSegments> | null;
+export interface LiveSource {
+  /**
+   * Returns the live segments that serve `box`, or null while its first request is deferred, and starts the request
+   * that is due. One padded box is requested at most every `intervalMs`, and any two requests are 5 s apart.
+   */
+  pollBox(box: BoundingBox, nowMs: number, intervalMs: number): ThrottledResource<LiveSegments> | null;
+  /** Exempts the failed request of the box that was polled last from `intervalMs`, but not from the 5 s. */
+  allowRetry(): void;
+}
 
 /** Calls `onChange` when a request has ended or a deferred one has become due. */
-export function createLiveSource(client: LiveClient, onChange: () => void): PollLiveSource {
+export function createLiveSource(client: LiveClient, onChange: () => void): LiveSource {
   /** Most recently used first. */
   let areas: Area[] = [];
   let lastRequestMs = -Infinity;
@@ -35,7 +35,7 @@ export function createLiveSource(client: LiveClient, onChange: () => void): Poll
     return { paddedBox, resource: createThrottledResource(() => client.getSegments(paddedBox), onChange) };
   }
 
-  return (box, nowMs, intervalMs) => {
+  function pollBox(box: BoundingBox, nowMs: number, intervalMs: number): ThrottledResource<LiveSegments> | null {
     const area = areas.find(({ paddedBox }) => coversBox(paddedBox, box)) ?? createArea(box);
     const waitMs = getRemainingMs(lastRequestMs, nowMs, MIN_REQUEST_GAP_MS);
     const isDue = area.resource.isDue(nowMs, intervalMs);
@@ -50,5 +50,7 @@ export function createLiveSource(client: LiveClient, onChange: () => void): Poll
     }
     areas = [area, ...areas.filter((otherArea) => otherArea !== area)].slice(0, MAX_AREA_COUNT);
     return area.resource;
-  };
+  }
+
+  return { pollBox, allowRetry: () => areas[0]?.resource.allowRetry(0) };
 }

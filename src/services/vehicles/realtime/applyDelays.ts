@@ -14,7 +14,7 @@ function getDelaySeconds(epochSeconds: number, plannedMs: number): number {
  */
 export function applyDelays(
   plannedRun: TripRun,
-  { firstPosition, lastPosition, updateByPosition }: UpdateWindow,
+  { firstStopTimeIndex, lastStopTimeIndex, updateByStopTime }: UpdateWindow,
 ): TripRun | null {
   const { tripId, mode, lineStringIndex, directionStringIndex, baseMs } = plannedRun;
   const { skipped, noData } = STOP_RELATIONSHIP;
@@ -24,10 +24,10 @@ export function applyDelays(
   let delaySeconds: number | null = null;
   let departureMs = 0;
 
-  for (let position = firstPosition; position <= lastPosition; position++) {
-    const plannedArrivalMs = getArrivalOffsetMs(plannedRun, position);
-    const plannedDepartureMs = getDepartureOffsetMs(plannedRun, position);
-    const update = updateByPosition[position];
+  for (let stopTimeIndex = firstStopTimeIndex; stopTimeIndex <= lastStopTimeIndex; stopTimeIndex++) {
+    const plannedArrivalMs = getArrivalOffsetMs(plannedRun, stopTimeIndex);
+    const plannedDepartureMs = getDepartureOffsetMs(plannedRun, stopTimeIndex);
+    const update = updateByStopTime[stopTimeIndex];
     let arrivalDelaySeconds: number | null = delaySeconds;
     if (update) {
       if (update.relationship === skipped) continue;
@@ -42,7 +42,7 @@ export function applyDelays(
 
     const previousDepartureMs = departureMs;
     departureMs = plannedDepartureMs + (delaySeconds ?? 0) * SECOND_MS;
-    stopIndices.push(plannedRun.stopIndices[position]);
+    stopIndices.push(plannedRun.stopIndices[stopTimeIndex]);
     if (stopIndices.length === 1) {
       offsetsMs.push(departureMs);
       continue;
@@ -59,7 +59,6 @@ export function applyDelays(
   // The last stop has no departure.
   offsetsMs.pop();
   spreadZeroDurationSegments(offsetsMs);
-  const measuredPosition = null;
   return {
     tripId,
     mode,
@@ -69,6 +68,6 @@ export function applyDelays(
     baseMs,
     offsetsMs,
     delaysSeconds,
-    measuredPosition,
+    measuredPosition: null,
   };
 }

@@ -12,8 +12,10 @@ export type FieldOffsets = (number | null)[];
 
 /** Reads the length at `lengthOffset`. pbf reads past the end of its buffer without an error, so this checks it. */
 export function readEndOffset(pbf: PbfReader, lengthOffset: number): number {
-  pbf.pos = lengthOffset;
-  const endOffset = pbf.readVarint() + pbf.pos;
+  const firstByte = pbf.buf[lengthOffset];
+  const isOneByte = firstByte < VARINT_CONTINUATION_BIT;
+  pbf.pos = isOneByte ? lengthOffset + 1 : lengthOffset;
+  const endOffset = (isOneByte ? firstByte : pbf.readVarint()) + pbf.pos;
   if (endOffset > pbf.length) throw new RangeError(`Message ends at byte ${endOffset} of ${pbf.length}`);
   return endOffset;
 }

@@ -19,8 +19,8 @@ export function readStationId({ reader }: JoinContext, update: StopTimeUpdate): 
 }
 
 /**
- * The only scheduled trip with the descriptor's route and `start` that serves the station of
- * `firstUpdate`. That is the origin, unless the feed omits the first stops. Null when none or several match.
+ * The only scheduled trip with the descriptor's route and `start` that serves the station of `firstUpdate`. That is
+ * the origin, unless the feed omits the first stops. Null when none or several match.
  */
 export function matchTrip(
   context: JoinContext,

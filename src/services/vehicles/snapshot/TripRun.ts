@@ -31,14 +31,14 @@ export interface TripRun {
 
 export const SCHEDULED_TRIP_ID_PREFIX = 'scheduled:';
 
-/** `position` is an index into `stopIndices`. At the first stop this is the departure. */
-export function getArrivalOffsetMs({ offsetsMs }: TripRun, position: number): number {
-  return offsetsMs[position === 0 ? 0 : 2 * position - 1];
+/** `stopTimeIndex` is an index into `stopIndices`. At the first stop this is the departure. */
+export function getArrivalOffsetMs({ offsetsMs }: TripRun, stopTimeIndex: number): number {
+  return offsetsMs[stopTimeIndex === 0 ? 0 : 2 * stopTimeIndex - 1];
 }
 
 /** At the last stop this is the arrival. */
-export function getDepartureOffsetMs({ offsetsMs }: TripRun, position: number): number {
-  return offsetsMs[2 * position === offsetsMs.length ? 2 * position - 1 : 2 * position];
+export function getDepartureOffsetMs({ offsetsMs }: TripRun, stopTimeIndex: number): number {
+  return offsetsMs[2 * stopTimeIndex === offsetsMs.length ? 2 * stopTimeIndex - 1 : 2 * stopTimeIndex];
 }
 
 function areStopsInBounds(stopIndices: Uint32Array, stopCount: number): boolean {

@@ -1,7 +1,7 @@
 import type { BoundingBox } from '../../../domain/geometry/boundingBox';
 import type { VehiclePosition, VehicleRoute } from '../../../domain/vehicles/types';
-import type { RealtimeState } from '../realtime/joinTripUpdates';
-import { createPlannedRunCache } from './createPlannedRunCache';
+import type { RealtimeState } from '../realtime/RealtimeState';
+import { createPlannedRunCache, type GetPlannedRuns } from './createPlannedRunCache';
 import { createRoute } from './createRoute';
 import { locateRuns } from './locateRuns';
 import type { Snapshot } from './openSnapshot';
@@ -11,6 +11,7 @@ import { getPlannedOffsetsMs } from './trips';
 /** Vehicles by the snapshot's timetable, with `realtime` applied when it is not null. */
 export interface SnapshotSource {
   snapshot: Snapshot;
+  getPlannedRuns: GetPlannedRuns;
   getVehicles(box: BoundingBox, nowMs: number, realtime: RealtimeState | null): VehiclePosition[];
   getRoute(tripId: string, realtime: RealtimeState | null): VehicleRoute | null;
 }
@@ -33,6 +34,7 @@ export function createSnapshotSource(snapshot: Snapshot): SnapshotSource {
   const getPlannedRuns = createPlannedRunCache(snapshot);
   return {
     snapshot,
+    getPlannedRuns,
     getVehicles: (box, nowMs, realtime) => locateRuns(snapshot, mergeRuns(getPlannedRuns(nowMs), realtime), box, nowMs),
     getRoute(tripId, realtime) {
       const addedRun = realtime?.addedRunById.get(tripId);

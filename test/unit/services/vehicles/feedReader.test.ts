@@ -66,7 +66,7 @@ test('a damaged byte is rejected or leaves finite positions', async () => {
     fc.asyncProperty(fc.nat(FEED.length - 1), fc.nat(255), async (index, value) => {
       const bytes = FEED.slice();
       bytes[index] = value;
-      const realtime = await joinTripUpdates(source.snapshot, bytes, NOW.getTime()).catch(() => null);
+      const realtime = await joinTripUpdates(source, bytes, NOW.getTime()).catch(() => null);
       const points = source
         .getVehicles(COUNTRY_BOX, NOW.getTime(), realtime)
         .flatMap(({ segments }) => segments.flatMap(({ path }) => path));

@@ -141,14 +141,19 @@ describe('round trip', () => {
     );
   });
 
-  test('keeps thousands of profiles apart', () => {
-    const trips = Array.from({ length: 2000 }, (_, index) =>
-      buildTrip({ headsign: `${index}`, stopIndices: [0, 1], segmentMinutes: [0, 1 + (index % 600)] }),
+  test('holds more stops, calendars and profiles than 16 bits can count, as the national feed has', () => {
+    const indices = Array.from({ length: 70_000 }, (_, index) => index);
+    const stops = indices.map((index) => ({ stationId: `${index}`, name: `Stop ${index}`, lat: 47, lon: 7 }));
+    // The days of calendar `index` are the bits of that number, so only those from 65,536 on include day 16.
+    const dayCount = 17;
+    const calendars = indices.map((index) => Array.from({ length: dayCount }, (_, day) => (index >> day) & 1));
+    const trips = indices.map((index) =>
+      buildTrip({ calendarIndex: index, headsign: '', stopIndices: [0, index], segmentMinutes: [0, 5] }),
     );
-    const directions = getVehicles(buildSnapshot(trips), createMondayInstant('08:00:00')).map(
-      ({ direction }) => direction,
-    );
-    expect(new Set(directions).size).toBe(2000);
+
+    const vehicles = getVehicles(buildSnapshot(trips, { stops, calendars, dayCount }), '2027-01-26T08:00:00+01:00');
+
+    expect(vehicles.map(({ nextStopId }) => Number(nextStopId))).toEqual(indices.slice(65_536));
   });
 
   test('opens bytes at an unaligned offset', () => {

@@ -22,8 +22,9 @@ const getEpochSeconds = (time: string) => createMondayInstant(time).getTime() / 
 async function applyFeed(time: string, entities: object[], trips = [buildTrip()]) {
   const now = createMondayInstant(time);
   const source = createSnapshotSource(openSnapshot(buildSnapshot(trips)));
-  const realtime = await joinTripUpdates(source.snapshot, encodeFeedMessage(entities, now), now.getTime());
+  const realtime = await joinTripUpdates(source, encodeFeedMessage(entities, now), now.getTime());
   return {
+    realtime,
     vehicles: source.getVehicles(COUNTRY_BOX, now.getTime(), realtime),
     getLaterVehicles: (seconds: number) => source.getVehicles(COUNTRY_BOX, now.getTime() + seconds * 1000, realtime),
     getRoute: (tripId: string) => source.getRoute(tripId, realtime),
@@ -62,6 +63,16 @@ describe('delays', () => {
     ],
   ])('a delay %s', async (_, time, updates, expectedVehicle) => {
     expect((await applyFeed(time, [buildTripUpdate(updates)])).vehicles).toMatchObject([expectedVehicle]);
+  });
+
+  test('a trip that starts just before the feed is dropped has its delay', async () => {
+    const { getLaterVehicles } = await applyFeed('07:56:00', [buildTripUpdate([buildStopUpdate(1, 60)])]);
+    expect(getLaterVehicles(300)).toMatchObject([{ delayMin: 1 }]);
+  });
+
+  test('a trip that has arrived early is gone', async () => {
+    const update = buildTripUpdate([buildStopUpdate(1, 0), buildStopUpdate(4, -120)]);
+    expect((await applyFeed('08:29:00', [update])).vehicles).toEqual([]);
   });
 
   test('a vehicle passes a skipped stop', async () => {
@@ -122,6 +133,14 @@ describe('matching', () => {
     expect((await applyFeed('00:15:00', [update], [buildTrip({ startMinutes: [1450] })])).vehicles).toMatchObject([
       { delayMin: 2 },
     ]);
+  });
+
+  test('the update of a trip that starts after the feed is dropped counts as skipped, not as matched', async () => {
+    expect((await applyFeed('07:50:00', [lateUpdate])).realtime).toMatchObject({
+      updateCount: 0,
+      matchedUpdateCount: 0,
+      skippedUpdateCount: 1,
+    });
   });
 
   test('a cancelled trip is removed', async () => {

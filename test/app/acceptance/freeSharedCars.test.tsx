@@ -18,9 +18,9 @@ describe('acceptance check 7: free shared cars', () => {
 
     expect(screen.getByRole('heading', { name: 'Nearest free shared cars' })).toBeOnTheScreen();
     expect(screen.getAllByRole('button', { name: /on foot$/ }).map(({ props }) => props.accessibilityLabel)).toEqual([
-      'Casino, Mobility, 1 free, 240 m · 3 min on foot',
-      'Kursaal, Mobility, 1 free, 710 m · 9 min on foot',
-      'Wankdorf, Mobility, 1 free, 1.8 km · 23 min on foot',
+      'Casino, Mobility, 1 free, 240 m · 3\u00a0min on foot',
+      'Kursaal, Mobility, 1 free, 710 m · 9\u00a0min on foot',
+      'Wankdorf, Mobility, 1 free, 1.8 km · 23\u00a0min on foot',
     ]);
   });
 });

@@ -13,7 +13,7 @@ import { sharingMessages } from './messages/sharing';
 import { trafficMessages } from './messages/traffic';
 import { transitMessages } from './messages/transit';
 
-export const NAMESPACES = {
+const NAMESPACES = {
   common: commonMessages,
   connection: connectionMessages,
   datePicker: datePickerMessages,

@@ -3,8 +3,6 @@ import { createStore, type AppStore } from './createStore';
 import { createPersistenceMiddleware } from './persistence/createPersistenceMiddleware';
 import { readProfile } from './persistence/profileStorage';
 
-export type { AppStore };
-
 /** Reads the profile and returns a store that writes its changes back. Never rejects. */
 export async function loadStore(storage: KeyValueStorage): Promise<AppStore> {
   const { profile, unreadableNames } = await readProfile(storage);

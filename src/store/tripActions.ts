@@ -11,8 +11,6 @@ import { setHomeOpening } from './homeOpeningSlice';
 import { deletePlace, upsertPlace } from './placesSlice';
 import { addTripEvent, removeTripEvent } from './tripEventsSlice';
 
-export { clearHistory } from './clearHistory';
-
 interface TripInput {
   origin: Position;
   destination: Endpoint;

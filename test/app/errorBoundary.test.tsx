@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { openTab, pressControl, renderApp } from '../support/renderApp';
 import { searchDestination } from '../support/flows';
+import { openTab, pressControl, renderApp } from '../support/renderApp';
 import { createTestMap } from '../support/TestMap';
 
 function throwRenderError() {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { HOUR_MS } from '../../src/domain/time/duration';
 import { buildDirectConnection, buildHabitProfile } from '../support/builders';
 import { openConnection } from '../support/flows';
-import { advanceTime, openTab, pressControl, renderApp, typeText } from '../support/renderApp';
+import { openTab, pressControl, renderApp, typeText } from '../support/renderApp';
 import { createScriptedTimetableApi } from '../support/scriptedFakes';
 import { returnToApp } from '../support/skipTime';
 
@@ -36,7 +36,6 @@ test('asks before it discards a typed name', async () => {
   await typeText('Name', 'Lake');
 
   await returnToApp(9 * HOUR_MS);
-  await advanceTime();
 
   expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
 });

@@ -13,12 +13,13 @@ import { useNetworkStatus } from '../../hooks/useNetworkStatus';
 import { useFormatters } from '../../i18n/useFormatters';
 import { hasErrorKind } from '../../services/http/ServiceError';
 import { useAppSelector } from '../../store/hooks';
-import { SIZE } from '../../theme/tokens';
+import { SIZE, SPACING } from '../../theme/tokens';
 import { DividedList } from '../Divider';
 import { EmptyState, ErrorState } from '../EmptyState';
 import { ListRow } from '../ListRow';
 import { Section } from '../Section';
 import { Skeleton, SkeletonBlock } from '../Skeleton';
+import { Text } from '../Text';
 import { getPlaceIcon } from './getPlaceIcon';
 import type { TypedQuery } from './useTypedQuery';
 
@@ -141,7 +142,13 @@ export function StopSuggestions({ query, includesPlaces, onSelect }: StopSuggest
   function renderStops(): ReactNode {
     if (isSearchableQuery(query.text)) return <StopResults search={search} onSelect={onSelect} />;
     if (deviceOrigin?.nearbyStops.length) return <NearbyStops deviceOrigin={deviceOrigin} onSelect={onSelect} />;
-    return places.length === 0 && <EmptyState illustration="station" title={t('typeStop')} />;
+    return (
+      places.length === 0 && (
+        <Text variant="secondary" color="secondaryText" style={styles.hint}>
+          {t('typeStop')}
+        </Text>
+      )
+    );
   }
 
   return (
@@ -153,5 +160,6 @@ export function StopSuggestions({ query, includesPlaces, onSelect }: StopSuggest
 }
 
 const styles = StyleSheet.create({
+  hint: { padding: SPACING.large, textAlign: 'center' },
   skeletonRow: { flexDirection: 'row', alignItems: 'center', gap: 14, height: SIZE.row },
 });

@@ -4,7 +4,7 @@ import { getExpectedArrival, getExpectedDeparture } from './delay';
 import { getRides } from './rides';
 import type { Connection, Ride } from './types';
 
-export interface NextStop {
+interface NextStop {
   rideIndex: number;
   /** 0 is the boarding stop; the intermediate stops and the alighting stop follow. */
   stopIndex: number;

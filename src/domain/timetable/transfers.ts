@@ -14,7 +14,7 @@ export interface Transfer {
   status: 'safe' | 'transferAtRisk' | 'transferMissed';
 }
 
-export type ConnectionProblem = 'cancelled' | 'transferMissed' | 'transferAtRisk';
+type ConnectionProblem = 'cancelled' | 'transferMissed' | 'transferAtRisk';
 
 /** The provider gives no time for a transfer inside one stop. */
 const MIN_TRANSFER_MINUTES = 3;

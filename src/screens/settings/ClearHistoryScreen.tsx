@@ -4,8 +4,8 @@ import { Confirmation } from '../../components/Confirmation';
 import { SheetPage } from '../../components/pages/SheetPage';
 import { useClearConnectionCache } from '../../hooks/queries/useClearConnectionCache';
 import type { ScreenProps } from '../../navigation/routes';
+import { clearHistory } from '../../store/clearHistory';
 import { useAppDispatch } from '../../store/hooks';
-import { clearHistory } from '../../store/tripActions';
 
 export function ClearHistoryScreen({ navigation }: ScreenProps<'ClearHistory'>): ReactElement {
   const { t } = useTranslation('settings');

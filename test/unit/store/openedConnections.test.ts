@@ -1,10 +1,10 @@
+import { clearHistory } from '../../../src/store/clearHistory';
 import { createStore, type AppStore } from '../../../src/store/createStore';
 import {
   dismissOpenedConnections,
   openConnection,
   updateOpenedConnection,
 } from '../../../src/store/openedConnectionsSlice';
-import { clearHistory } from '../../../src/store/tripActions';
 import {
   BERN,
   buildConnection,

@@ -4,13 +4,14 @@ import * as fc from 'fast-check';
 import { createPlaceEndpoint } from '../../../src/domain/profile/createPlaceEndpoint';
 import { createLearnedPlace } from '../../../src/domain/profile/places';
 import { createTripEvent } from '../../../src/domain/profile/tripEvents';
+import { clearHistory } from '../../../src/store/clearHistory';
 import { loadStore } from '../../../src/store/loadStore';
 import { PROFILE_VALUE_NAMES } from '../../../src/store/persistence/profileSchema';
 import { readProfile, writeProfile } from '../../../src/store/persistence/profileStorage';
 import { savePlace } from '../../../src/store/placeActions';
 import { updateSettings } from '../../../src/store/settingsSlice';
 import { retryStorageWrite } from '../../../src/store/storageStatusSlice';
-import { clearHistory, logTrip } from '../../../src/store/tripActions';
+import { logTrip } from '../../../src/store/tripActions';
 import { buildJanuaryTrips, GYM, HOME, OFFICE_POSITION, THUN } from '../../support/profileBuilders';
 import { createScriptedStorage } from '../../support/scriptedFakes';
 

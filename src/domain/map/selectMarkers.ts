@@ -62,6 +62,14 @@ function selectOffers<Offer extends MapOffer>(
   return selectedOffers;
 }
 
+/** Key stops are drawn above the vehicles, and would hide their line. */
+function createKeyStopArea(stops: readonly LabelledStop[]): CollisionIndex {
+  const area = createCollisionIndex();
+  const keyStops = stops.filter(({ item }) => item.rank === 'key');
+  keyStops.forEach((stop) => area.addRectangle(stop, getStopMarkerSize(stop.label)));
+  return area;
+}
+
 /** The vehicles that can have a marker at `zoom`, in the order in which they get room. */
 function rankVehicles(
   vehicles: readonly Projected<VehiclePosition>[],
@@ -84,9 +92,7 @@ export function selectMarkers<Offer extends MapOffer>(input: MarkerSelectionInpu
   const occupiedArea = createCollisionIndex();
   const offers = selectOffers(input, occupiedArea);
   const stops = selectStops(input.stops, viewport, offers);
-  // These are drawn above the vehicles, and would hide their line.
-  const keyStops = stops.filter(({ item }) => item.rank === 'key');
-  keyStops.forEach((stop) => occupiedArea.addRectangle(stop, getStopMarkerSize(stop.label)));
+  const keyStopArea = createKeyStopArea(stops);
   const rider = (riderPosition && projectItems([riderPosition], viewport)[0]) ?? null;
 
   const vehicles = selectedId === null ? [] : visibleVehicles.filter(({ item }) => item.tripId === selectedId);
@@ -96,6 +102,7 @@ export function selectMarkers<Offer extends MapOffer>(input: MarkerSelectionInpu
   for (const vehicle of rankVehicles(visibleVehicles, viewport.zoom, previousTripIds)) {
     if (vehicles.length === maxVehicleCount) break;
     if (occupiedArea.intersectsRectangle(vehicle, requiredRoom)) continue;
+    if (keyStopArea.intersectsRectangle(vehicle, VEHICLE_FOOTPRINT)) continue;
     occupiedArea.addRectangle(vehicle, VEHICLE_FOOTPRINT);
     vehicles.push(vehicle);
   }

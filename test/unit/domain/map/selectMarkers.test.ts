@@ -103,6 +103,14 @@ describe('stops', () => {
     expect(runSelection({ stops, vehicles: [bus] }).vehicles).toEqual([]);
   });
 
+  test('keeps the marker of a train beside a key stop at region zoom', () => {
+    const viewport = buildViewport({ zoom: 11 });
+    const stops = [buildMapStop({ rank: 'key', ...getPositionAt(100, 100, viewport) })];
+    const train = buildVehicle({ tripId: 'train', mode: 'train', ...getPositionAt(150, 100, viewport) });
+
+    expect(getTripIds(runSelection({ viewport, stops, vehicles: [train] }).vehicles)).toEqual(['train']);
+  });
+
   test('keeps the marker of a vehicle that waits at a stop', () => {
     const selection = runSelection({ stops: [buildMapStop(getPositionAt(100, 100))], vehicles: [bus] });
 

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Browser } from 'playwright-core';
 import { createI18n } from '../../src/i18n/createI18n';
@@ -29,7 +29,11 @@ export async function openApp(browser: Browser, variant: Variant, query: string)
   await context.route('**/*', (route) => {
     const { origin, pathname } = new URL(route.request().url());
     const filePath = path.join(BUILD_DIRECTORY, pathname === '/' ? 'index.html' : decodeURIComponent(pathname));
-    return origin === ORIGIN && existsSync(filePath) ? route.fulfill({ path: filePath }) : route.abort();
+    if (origin !== ORIGIN || !existsSync(filePath)) return route.abort();
+    if (textScale === 1 || !filePath.endsWith('.js')) return route.fulfill({ path: filePath });
+    // A browser has no system text size, so its build reports a constant scale.
+    const body = readFileSync(filePath, 'utf8').replaceAll(/fontScale: ?1\b/g, `fontScale: ${textScale}`);
+    return route.fulfill({ body, contentType: 'text/javascript' });
   });
   // A development build connects to Metro for hot reloading. These sockets stay open and reach nothing.
   await context.routeWebSocket(/.*/, () => undefined);

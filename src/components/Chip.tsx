@@ -14,9 +14,11 @@ interface ChipProps {
   onToggle(): void;
   /** For a chip above the map. */
   isFloating?: boolean;
+  /** Leaves `label` to screen readers. */
+  isIconOnly?: boolean;
 }
 
-export function Chip({ label, icon, isSelected, onToggle, isFloating }: ChipProps): ReactElement {
+export function Chip({ label, icon, isSelected, onToggle, isFloating, isIconOnly }: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'inverseText' : 'text';
   return (
@@ -28,12 +30,14 @@ export function Chip({ label, icon, isSelected, onToggle, isFloating }: ChipProp
         playSelectionHaptic();
         onToggle();
       }}
-      style={[styles.chip, isFloating && styles.floating, isSelected && styles.selected]}
+      style={[styles.chip, isFloating && styles.floating, isIconOnly && styles.iconOnly, isSelected && styles.selected]}
     >
-      {icon && <Icon name={icon} size={SIZE.smallIcon} color={color} />}
-      <Text variant="label" color={color}>
-        {label}
-      </Text>
+      {icon && <Icon name={icon} size={isIconOnly ? 20 : SIZE.smallIcon} color={color} />}
+      {!isIconOnly && (
+        <Text variant="label" color={color}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -65,6 +69,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.fill,
   },
   floating: { backgroundColor: colors.surface, boxShadow: SHADOW.floating },
+  iconOnly: { width: SIZE.touchTarget, justifyContent: 'center', paddingHorizontal: 0 },
   selected: { backgroundColor: colors.text },
   scrollView: { flexGrow: 0, flexShrink: 0 },
   row: { gap: 6, paddingHorizontal: SPACING.page, paddingVertical: SPACING.medium },

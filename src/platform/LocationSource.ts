@@ -13,7 +13,7 @@ export interface LocationSource {
   getAccess(): Promise<LocationAccess>;
   /** Shows the system's permission dialog. */
   requestAccess(): Promise<LocationAccess>;
-  /** The system's cached fix, without waiting for a new one; null when it has no recent one. */
+  /** The system's cached fix of any age, without waiting for a new one; null when it has none. */
   getLastKnownFix(): Promise<LocationFix | null>;
   /** Reports a first fix and then each move, until the returned function is called. */
   watchFixes(onFix: (fix: LocationFix) => void, onError: () => void): () => void;

@@ -1,8 +1,6 @@
 import * as Location from 'expo-location';
-import { MINUTE_MS } from '../domain/time/duration';
 import type { LocationAccess, LocationFix, LocationSource } from './LocationSource';
 
-const MAX_FIX_AGE_MS = 5 * MINUTE_MS;
 /** A fix without an accuracy counts as approximate. */
 const UNKNOWN_ACCURACY_METERS = 5000;
 
@@ -32,7 +30,7 @@ async function resolveAccess(getPermission: () => Promise<Location.PermissionRes
 
 async function getLastKnownFix(): Promise<LocationFix | null> {
   // Rejects without the permission.
-  const location = await Location.getLastKnownPositionAsync({ maxAge: MAX_FIX_AGE_MS }).catch(() => null);
+  const location = await Location.getLastKnownPositionAsync().catch(() => null);
   return location === null ? null : createFix(location);
 }
 

@@ -3,9 +3,9 @@ import { isValidAt } from '../../domain/disruptions/validity';
 import type { Language } from '../../domain/language';
 import { createHttpClient } from '../http/createHttpClient';
 import type { ServiceEnvironment } from '../http/Fetch';
+import { mapInSlices } from '../timeSlicing';
 import { createThrottledLoader } from './createThrottledLoader';
 import type { DisruptionFeed } from './DisruptionFeed';
-import { mapInTasks } from './mapInTasks';
 import { createRailDisruption, parseSiriResponse } from './parseSiriResponse';
 
 interface DisruptionFeedOptions extends ServiceEnvironment {
@@ -35,7 +35,7 @@ export function createDisruptionFeed({ url, token, fetch, getCurrentTime }: Disr
 
   async function loadDisruptions(language: Language): Promise<Disruption[]> {
     const situations = (await loadSituations()).filter((situation) => isValidAt(situation, getCurrentTime()));
-    const disruptions = await mapInTasks(situations, (situation) => createRailDisruption(situation, language));
+    const disruptions = await mapInSlices(situations, (situation) => createRailDisruption(situation, language));
     return disruptions.filter((disruption) => disruption !== null);
   }
 

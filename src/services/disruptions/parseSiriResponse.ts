@@ -1,8 +1,8 @@
 import type { Disruption, ValidityPeriod } from '../../domain/disruptions/types';
 import type { Language } from '../../domain/language';
 import { ServiceError } from '../http/ServiceError';
+import { mapInSlices } from '../timeSlicing';
 import { isRailSituation } from './isRailSituation';
-import { mapInTasks } from './mapInTasks';
 import { parseAffects } from './parseAffects';
 import { parseNoticeText } from './parseNoticeText';
 import { extractElements, findElements, findText, parseXml, type XmlElement } from './xml';
@@ -71,7 +71,7 @@ function getLatestVersions(situations: Situation[]): Situation[] {
 
 /** The open situations of all modes. Skips an invalid one, and throws when all are invalid. */
 export async function parseSiriResponse(xml: string): Promise<Situation[]> {
-  const situations = await mapInTasks(extractSituationXmls(xml), parseSituation);
+  const situations = await mapInSlices(extractSituationXmls(xml), parseSituation);
   const isClosed = ({ element }: Situation): boolean => CLOSED_PROGRESS_VALUES.includes(findText(element, 'Progress'));
   const validSituations = situations.filter(
     (situation) => situation.id !== '' && (situation.validityPeriods.length > 0 || isClosed(situation)),

@@ -14,10 +14,13 @@ export function parseJsonBody<Body>(body: Uint8Array, schema: z.ZodType<Body>): 
 }
 
 /** Skips invalid rows. Throws when every row is invalid, so that a changed format never reads as an empty list. */
-export function parseRows<Row>(rows: readonly unknown[], rowSchema: z.ZodType<Row>): Row[] {
-  const results = rows.map((row) => rowSchema.safeParse(row));
+export function selectValidRows<Row>(results: z.ZodSafeParseResult<Row>[]): Row[] {
   const validRows = results.flatMap((result) => (result.success ? [result.data] : []));
   const firstError = results[0]?.error;
   if (validRows.length > 0 || firstError === undefined) return validRows;
-  throw new ServiceError('invalidResponse', `All ${rows.length} rows are invalid: ${z.prettifyError(firstError)}`);
+  throw new ServiceError('invalidResponse', `All ${results.length} rows are invalid: ${z.prettifyError(firstError)}`);
+}
+
+export function parseRows<Row>(rows: readonly unknown[], rowSchema: z.ZodType<Row>): Row[] {
+  return selectValidRows(rows.map((row) => rowSchema.safeParse(row)));
 }

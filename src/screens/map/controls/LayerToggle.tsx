@@ -1,12 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../components/Chip';
-import { playSelectionHaptic } from '../../../components/haptics';
-import { Icon, type IconName } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
+import type { IconName } from '../../../components/Icon';
 import type { MapLayer } from '../../../domain/profile/types';
-import { RADIUS, SHADOW, SIZE } from '../../../theme/tokens';
-import { createStylesHook } from '../../../theme/useTheme';
 
 const LAYER_ICONS: Record<MapLayer, IconName> = {
   vehicles: 'train',
@@ -25,40 +21,10 @@ interface LayerToggleProps {
   onToggle(): void;
 }
 
-export function LayerToggle({ layer, isSelected, onToggle }: LayerToggleProps): ReactElement {
-  const styles = useStyles();
+export function LayerToggle({ layer, ...chipProps }: LayerToggleProps): ReactElement {
   const { t } = useTranslation('map');
-  const label = t(`layers.${layer}`);
-  const icon = LAYER_ICONS[layer];
-
-  if (LABELLED_LAYERS.includes(layer)) {
-    return <Chip label={label} icon={icon} isSelected={isSelected} onToggle={onToggle} isFloating />;
-  }
+  const isIconOnly = !LABELLED_LAYERS.includes(layer);
   return (
-    <Touchable
-      role="checkbox"
-      aria-checked={isSelected}
-      accessibilityLabel={label}
-      onPress={() => {
-        playSelectionHaptic();
-        onToggle();
-      }}
-      style={[styles.toggle, isSelected && styles.selected]}
-    >
-      <Icon name={icon} size={20} color={isSelected ? 'inverseText' : 'text'} />
-    </Touchable>
+    <Chip isFloating isIconOnly={isIconOnly} label={t(`layers.${layer}`)} icon={LAYER_ICONS[layer]} {...chipProps} />
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  toggle: {
-    width: SIZE.touchTarget,
-    height: SIZE.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.capsule,
-    backgroundColor: colors.surface,
-    boxShadow: SHADOW.floating,
-  },
-  selected: { backgroundColor: colors.text },
-}));

@@ -45,7 +45,7 @@ export function createLiveClient(baseUrl: string, environment: ServiceEnvironmen
       const { segments } = await httpClient.getJson(`${baseUrl}/v2/map/vehicles?${query}`, vehiclesResponseSchema, {
         maxBodyBytes: MAX_VEHICLES_BODY_BYTES,
       });
-      return { trips: parseLiveTrips(segments), receivedAtMs: getNowMs(), expiresAtMs };
+      return { trips: await parseLiveTrips(segments), receivedAtMs: getNowMs(), expiresAtMs };
     },
 
     async getRoute(tripId, signal) {

@@ -5,7 +5,8 @@ import { formatLineName } from '../../../domain/vehicles/formatLineName';
 import { raiseToAscending } from '../../../domain/vehicles/raiseToAscending';
 import { spreadZeroDurationSegments } from '../../../domain/vehicles/spreadZeroDurationSegments';
 import type { VehicleSegment } from '../../../domain/vehicles/types';
-import { parseRows } from '../../http/parseResponse';
+import { selectValidRows } from '../../http/parseResponse';
+import { mapInSlices } from '../../timeSlicing';
 import { parseGtfsDate } from '../gtfsValues';
 import { getServiceDayStartMs } from '../snapshot/serviceDays';
 import { decodePath, instantSchema, stopSchema, textSchema } from './schemas';
@@ -99,11 +100,11 @@ function createLiveTrip(rows: Row[]): LiveTrip {
   };
 }
 
-/** Groups the `segments` of /v2/map/vehicles by trip. Skips invalid rows, and throws when every row is invalid. */
-export function parseLiveTrips(segmentRows: unknown[]): LiveTrip[] {
+/** Groups the `segments` of /v2/map/vehicles by trip. Skips invalid rows, and rejects when every row is invalid. */
+export async function parseLiveTrips(segmentRows: unknown[]): Promise<LiveTrip[]> {
   const rowsByTripId = new Map<string, Row[]>();
-  for (const row of parseRows(segmentRows, rowSchema)) {
+  for (const row of selectValidRows(await mapInSlices(segmentRows, (segmentRow) => rowSchema.safeParse(segmentRow)))) {
     rowsByTripId.set(row.trip, [...(rowsByTripId.get(row.trip) ?? []), row]);
   }
-  return Array.from(rowsByTripId.values(), (rows) => createLiveTrip(orderRows(rows)));
+  return mapInSlices([...rowsByTripId.values()], (rows) => createLiveTrip(orderRows(rows)));
 }

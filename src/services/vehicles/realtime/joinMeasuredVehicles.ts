@@ -1,5 +1,5 @@
+import type { TimeSlicer } from '../../timeSlicing';
 import { createPlannedRun, type TripRun } from '../snapshot/TripRun';
-import type { TimeSlicer } from './createTimeSlicer';
 import { matchTrip } from './matchTrip';
 import type { Join } from './RealtimeState';
 import type { MeasuredVehicle } from './types';

@@ -1,11 +1,11 @@
 import { MINUTE_MS, SECOND_MS } from '../../../domain/time/duration';
+import { createTimeSlicer } from '../../timeSlicing';
 import type { SnapshotSource } from '../snapshot/createSnapshotSource';
 import { createPlannedRun, type TripRun } from '../snapshot/TripRun';
 import { getDurationMinutes, getStartMs, type DatedTrip } from '../snapshot/trips';
 import { applyDelays } from './applyDelays';
 import { createAddedRun } from './createAddedRun';
 import { createFeedReader } from './createFeedReader';
-import { createTimeSlicer } from './createTimeSlicer';
 import { createTripIndex, type TripStart } from './createTripIndex';
 import { joinMeasuredVehicles } from './joinMeasuredVehicles';
 import { matchTrip } from './matchTrip';

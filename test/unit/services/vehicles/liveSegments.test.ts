@@ -6,8 +6,8 @@ import { parseLiveRoute, tripResponseSchema } from '../../../../src/services/veh
 import { parseLiveTrips } from '../../../../src/services/vehicles/live/parseLiveTrips';
 import { buildLiveSegment, buildLiveStop, COUNTRY_BOX, createMondayInstant } from '../../../support/vehicleFixtures';
 
-function getVehicles(rows: unknown[], time = '08:06:00') {
-  return locateLiveTrips(parseLiveTrips(rows), COUNTRY_BOX, createMondayInstant(time).getTime());
+async function getVehicles(rows: unknown[], time = '08:06:00') {
+  return locateLiveTrips(await parseLiveTrips(rows), COUNTRY_BOX, createMondayInstant(time).getTime());
 }
 
 describe('segments', () => {
@@ -26,23 +26,23 @@ describe('segments', () => {
       { to: { ...buildLiveStop(1), id: 'Parentch:1:sloid:7000' } },
       { nextStopId: '8507000' },
     ],
-  ])('a vehicle %s', (_, overrides, expectedVehicle) => {
-    expect(getVehicles([buildLiveSegment(overrides)])).toMatchObject([expectedVehicle]);
+  ])('a vehicle %s', async (_, overrides, expectedVehicle) => {
+    expect(await getVehicles([buildLiveSegment(overrides)])).toMatchObject([expectedVehicle]);
   });
 
-  test('a vehicle waits at a stop before its next departure', () => {
-    expect(getVehicles([buildLiveSegment()], '08:02:00')).toMatchObject([{ lat: 47, lon: 7 }]);
+  test('a vehicle waits at a stop before its next departure', async () => {
+    expect(await getVehicles([buildLiveSegment()], '08:02:00')).toMatchObject([{ lat: 47, lon: 7 }]);
   });
 
-  test('a trip that has not started is hidden', () => {
-    expect(getVehicles([buildLiveSegment({ trip: '20270111_08:04_ch_tram' })], '08:02:00')).toEqual([]);
+  test('a trip that has not started is hidden', async () => {
+    expect(await getVehicles([buildLiveSegment({ trip: '20270111_08:04_ch_tram' })], '08:02:00')).toEqual([]);
   });
 
-  test('a vehicle is gone after its last segment', () => {
-    expect(getVehicles([buildLiveSegment()], '08:08:00')).toEqual([]);
+  test('a vehicle is gone after its last segment', async () => {
+    expect(await getVehicles([buildLiveSegment()], '08:08:00')).toEqual([]);
   });
 
-  test('rows in any order give the order of travel, also with zero durations', () => {
+  test('rows in any order give the order of travel, also with zero durations', async () => {
     const rows = [0, 1, 2].map((index) =>
       buildLiveSegment({
         from: buildLiveStop(index),
@@ -50,23 +50,20 @@ describe('segments', () => {
         arrival: index < 2 ? '2027-01-11T07:04:00Z' : '2027-01-11T07:05:00Z',
       }),
     );
-    fc.assert(
-      fc.property(fc.shuffledSubarray(rows, { minLength: 3 }), (shuffledRows) => {
-        expect(parseLiveTrips(shuffledRows)[0].segments.map(({ toStopName }) => toStopName)).toEqual([
-          'Biel',
-          'Cham',
-          'Davos',
-        ]);
+    await fc.assert(
+      fc.asyncProperty(fc.shuffledSubarray(rows, { minLength: 3 }), async (shuffledRows) => {
+        const [trip] = await parseLiveTrips(shuffledRows);
+        expect(trip.segments.map(({ toStopName }) => toStopName)).toEqual(['Biel', 'Cham', 'Davos']);
       }),
       { seed: 1, numRuns: 30 },
     );
   });
 
-  test('any value in any field of a row leaves the other vehicles and finite positions', () => {
+  test('any value in any field of a row leaves the other vehicles and finite positions', async () => {
     const field = fc.constantFrom(...Object.keys(buildLiveSegment()));
-    fc.assert(
-      fc.property(field, fc.oneof(fc.jsonValue(), fc.string()), (name, value) => {
-        const vehicles = getVehicles([buildLiveSegment({ [name]: value }), buildLiveSegment({ trip: 'intact' })]);
+    await fc.assert(
+      fc.asyncProperty(field, fc.oneof(fc.jsonValue(), fc.string()), async (name, value) => {
+        const vehicles = await getVehicles([buildLiveSegment({ [name]: value }), buildLiveSegment({ trip: 'intact' })]);
         expect(vehicles.at(-1).tripId).toBe('intact');
         expect(vehicles.filter(({ lat, lon, bearing }) => !Number.isFinite(lat + lon + bearing))).toEqual([]);
       }),
@@ -74,8 +71,8 @@ describe('segments', () => {
     );
   });
 
-  test('a changed format is an error, not an empty map', () => {
-    expect(() => parseLiveTrips([{ tripId: 'renamed' }])).toThrow(ServiceError);
+  test('a changed format is an error, not an empty map', async () => {
+    await expect(parseLiveTrips([{ tripId: 'renamed' }])).rejects.toThrow(ServiceError);
   });
 });
 

@@ -1,4 +1,4 @@
-const TIME_SLICE_MS = 20;
+const TIME_SLICE_MS = 12;
 
 /** Splits long work on the JavaScript thread, so that touches and marker movement continue during it. */
 export interface TimeSlicer {
@@ -15,4 +15,18 @@ export function createTimeSlicer(): TimeSlicer {
       sliceEndMs = performance.now() + TIME_SLICE_MS;
     },
   };
+}
+
+/** Like `items.map(transform)`, in time slices. */
+export async function mapInSlices<Item, Result>(
+  items: readonly Item[],
+  transform: (item: Item) => Result,
+): Promise<Result[]> {
+  const timeSlicer = createTimeSlicer();
+  const results: Result[] = [];
+  for (const item of items) {
+    results.push(transform(item));
+    if (timeSlicer.isSliceOver()) await timeSlicer.yieldToUi();
+  }
+  return results;
 }

@@ -56,8 +56,8 @@ export const mapFlows: Flow[] = [
       await app.openTab('Map');
       await app.waitForText(app.t('map:snapshotDate', { date: '' }));
       await app.captureScreen('map-location-denied');
-      await zoomMap(app, 300);
-      await panMap(app, -70);
+      await zoomMap(app, 390);
+      await panMap(app, -45);
       await app.captureScreen('map-country');
     },
   },

@@ -50,6 +50,8 @@ export const trafficFlows: Flow[] = [
       await app.captureScreen('traffic-error');
       await app.openTab('Map');
       await app.waitForText(app.t('map:status.planned'));
+      // The car list reports its failure after the retries, beside the toast.
+      await app.page.getByText(app.t('errors.server')).filter({ visible: true }).nth(1).waitFor();
       await app.captureScreen('map-error');
     },
   },

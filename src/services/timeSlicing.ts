@@ -1,4 +1,5 @@
-const TIME_SLICE_MS = 12;
+/** Half of the 50 ms from which a pause is noticeable, since the last item of a slice can overrun it. */
+const TIME_SLICE_MS = 25;
 
 /** Splits long work on the JavaScript thread, so that touches and marker movement continue during it. */
 export interface TimeSlicer {
@@ -7,12 +8,12 @@ export interface TimeSlicer {
 }
 
 export function createTimeSlicer(): TimeSlicer {
-  let sliceEndMs = performance.now() + TIME_SLICE_MS;
+  let sliceEndMs = Date.now() + TIME_SLICE_MS;
   return {
-    isSliceOver: () => performance.now() >= sliceEndMs,
+    isSliceOver: () => Date.now() >= sliceEndMs,
     async yieldToUi() {
       await new Promise((resolve) => setTimeout(resolve, 0));
-      sliceEndMs = performance.now() + TIME_SLICE_MS;
+      sliceEndMs = Date.now() + TIME_SLICE_MS;
     },
   };
 }

@@ -1,7 +1,7 @@
 import { getStationId } from '../../../domain/timetable/getStationId';
 import type { Snapshot } from '../snapshot/openSnapshot';
 import { getStopId } from '../snapshot/stations';
-import { getStopIndices, type DatedTrip } from '../snapshot/trips';
+import { getOriginStopIndex, getStopIndices, type DatedTrip } from '../snapshot/trips';
 import type { TripIndex, TripStart } from './createTripIndex';
 import type { FeedReader, StopTimeUpdate, TripDescriptor } from './types';
 
@@ -36,11 +36,11 @@ export function matchTrip(
   const stationId = firstUpdate ? readStationId(context, firstUpdate) : '';
   if (stationId !== '') {
     const isOrigin = (firstUpdate?.stopSequence ?? 1) <= 1;
-    trips = trips.filter((trip) => {
-      const stopIndices = getStopIndices(snapshot, trip);
-      if (isOrigin) return getStopId(snapshot, stopIndices[0]) === stationId;
-      return stopIndices.some((stopIndex) => getStopId(snapshot, stopIndex) === stationId);
-    });
+    trips = trips.filter((trip) =>
+      isOrigin
+        ? getStopId(snapshot, getOriginStopIndex(snapshot, trip)) === stationId
+        : getStopIndices(snapshot, trip).some((stopIndex) => getStopId(snapshot, stopIndex) === stationId),
+    );
   }
   return trips.length === 1 ? trips[0] : null;
 }

@@ -100,6 +100,12 @@ export function getStopIndices(snapshot: Snapshot, { profileIndex }: DatedTrip):
   return snapshot.stopSequences.subarray(offsets[sequenceIndex], offsets[sequenceIndex + 1] ?? 0);
 }
 
+/** Equals `getStopIndices(snapshot, trip)[0]`, without creating a view. */
+export function getOriginStopIndex(snapshot: Snapshot, { profileIndex }: DatedTrip): number {
+  const sequenceIndex = snapshot.patternStopSequences[snapshot.profilePatterns[profileIndex]];
+  return snapshot.stopSequences[snapshot.stopSequenceOffsets[sequenceIndex]];
+}
+
 export function getStartMs({ day, startMinute }: DatedTrip): number {
   return day.startMs + startMinute * MINUTE_MS;
 }

@@ -1,5 +1,5 @@
-/** Half of the 50 ms from which a pause is noticeable, since the last item of a slice can overrun it. */
-const TIME_SLICE_MS = 25;
+/** Short, because the last slice of one call and the first of the next can run in one task. */
+const MAP_SLICE_MS = 10;
 
 /** Splits long work on the JavaScript thread, so that touches and marker movement continue during it. */
 export interface TimeSlicer {
@@ -7,13 +7,13 @@ export interface TimeSlicer {
   yieldToUi(): Promise<void>;
 }
 
-export function createTimeSlicer(): TimeSlicer {
-  let sliceEndMs = Date.now() + TIME_SLICE_MS;
+export function createTimeSlicer(sliceMs: number): TimeSlicer {
+  let sliceEndMs = Date.now() + sliceMs;
   return {
     isSliceOver: () => Date.now() >= sliceEndMs,
     async yieldToUi() {
       await new Promise((resolve) => setTimeout(resolve, 0));
-      sliceEndMs = Date.now() + TIME_SLICE_MS;
+      sliceEndMs = Date.now() + sliceMs;
     },
   };
 }
@@ -23,7 +23,7 @@ export async function mapInSlices<Item, Result>(
   items: readonly Item[],
   transform: (item: Item) => Result,
 ): Promise<Result[]> {
-  const timeSlicer = createTimeSlicer();
+  const timeSlicer = createTimeSlicer(MAP_SLICE_MS);
   const results: Result[] = [];
   for (const item of items) {
     results.push(transform(item));

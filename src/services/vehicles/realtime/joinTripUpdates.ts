@@ -14,6 +14,9 @@ import { HORIZON_MS } from './realtimeAge';
 import type { Join, RealtimeState } from './RealtimeState';
 import { TRIP_RELATIONSHIP, type MeasuredVehicle, type TripDescriptor, type TripUpdate } from './types';
 
+/** Half of the 50 ms from which a pause is noticeable, since the last update of a slice can overrun it. */
+const JOIN_SLICE_MS = 25;
+
 /** The feed keeps a trip for a while after its end. Its last update shows that without decoding the others. */
 function hasEnded({ snapshot, reader, updatedAtMs }: Join, trip: DatedTrip, updateOffsets: number[]): boolean {
   const plannedEndMs = getStartMs(trip) + getDurationMinutes(snapshot, trip.profileIndex) * MINUTE_MS;
@@ -75,7 +78,7 @@ export async function joinTripUpdates(
   bytes: Uint8Array,
   nowMs: number,
 ): Promise<RealtimeState> {
-  const timeSlicer = createTimeSlicer();
+  const timeSlicer = createTimeSlicer(JOIN_SLICE_MS);
   const reader = createFeedReader(bytes);
   const updatedAtMs = Math.min(nowMs, (reader.readTimestamp() || Infinity) * SECOND_MS);
   const state: RealtimeState = {
